@@ -1,0 +1,1 @@
+export { ViewsLayout as default } from '../../src/application/views/views-layout';

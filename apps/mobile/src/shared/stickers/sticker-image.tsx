@@ -1,0 +1,56 @@
+import { colors, radius } from '@stickleaf/tokens';
+import type { Sticker } from '@stickleaf/types';
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { Icon } from '../controls/icon';
+import { useFileUri } from './use-file-uri';
+
+/** Up to this many screen pixels, the 256 px thumbnail looks as sharp as the full image. */
+const THUMBNAIL_REACH = 360;
+
+interface Props {
+  sticker: Sticker;
+  /** The length of its long side, in points. */
+  side: number;
+  shadow?: boolean;
+}
+
+/** A photo sticker as a plain view, for lists, cells and the pile. */
+export function StickerImage({ sticker, side, shadow = true }: Props): ReactNode {
+  const small = PixelRatio.getPixelSizeForLayoutSize(side) <= THUMBNAIL_REACH;
+  const uri = useFileUri(small ? sticker.thumbPath : sticker.imagePath);
+  const [brokenUri, setBrokenUri] = useState<string | null>(null);
+  const scale = side / Math.max(sticker.width, sticker.height);
+  const size = { width: sticker.width * scale, height: sticker.height * scale };
+
+  if (uri === undefined) return <View style={size} />;
+  if (uri === null || uri === brokenUri) {
+    return (
+      <View testID="missing-image" style={[styles.missing, size]}>
+        <Icon name="photo" color="quiet" />
+      </View>
+    );
+  }
+  // expo-image would otherwise keep its own copy of the sticker on disk.
+  const image = { source: uri, recyclingKey: uri, cachePolicy: 'memory', alt: '' } as const;
+  return (
+    <View aria-hidden style={[styles.inert, size]}>
+      {shadow && <Image {...image} tintColor={colors.text} style={styles.shadow} />}
+      <Image {...image} onError={() => setBrokenUri(uri)} style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
+  shadow: { position: 'absolute', top: 1, bottom: -2, left: -0.5, right: -0.5, opacity: 0.13 },
+  missing: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.soft,
+    borderWidth: 3,
+    borderColor: colors.dieCut,
+    backgroundColor: colors.sunk,
+  },
+});
