@@ -1,1 +1,2 @@
 export { RootLayout as default } from '../src/application/root-layout';
+export { CrashScreen as ErrorBoundary } from '../src/features/crash/crash-screen';

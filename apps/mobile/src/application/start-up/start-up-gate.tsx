@@ -3,6 +3,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { MessageScreen } from '../../shared/layout/message-screen';
 import { ServicesContext, type AppServices } from '../../shared/services';
+import { countUncaughtErrors } from './counting';
 import { startUp } from './start-up';
 
 interface Props {
@@ -21,6 +22,10 @@ export function StartUpGate({ services, children }: Props): ReactNode {
     if (starting) startUp(services).then(setOutcome, () => setOutcome('failed'));
     else hideSplash();
   }, [services, starting]);
+
+  useEffect(() => {
+    if (typeof outcome === 'object') return countUncaughtErrors(outcome.analytics);
+  }, [outcome]);
 
   switch (outcome) {
     case 'starting':

@@ -1,8 +1,10 @@
 import { dayOfTimestamp, type Prefs, type Services } from '@stickleaf/types';
 import { loadAsync } from 'expo-font';
 import { fontAssets } from '../../shared/font-assets';
+import { createHolidayCalendar } from '../../shared/holidays/create-holiday-calendar';
 import { createJournal } from '../../shared/journal/create-journal';
 import type { AppServices } from '../../shared/services';
+import { onlyWhenAllowed } from './counting';
 
 function firstPrefs({ clock, deviceRegion, holidaySource }: Services): Prefs {
   const region = deviceRegion();
@@ -21,6 +23,17 @@ export async function startUp(services: Services): Promise<AppServices | 'newerF
   if (opened.status === 'newerFormat') return opened.status;
 
   const prefs = opened.prefs ?? firstPrefs(services);
-  const journal = createJournal(services, prefs);
-  return { ...services, journal };
+  // On a full phone the journal still opens, and the next change of prefs stores these too.
+  if (!opened.prefs) await services.store.savePrefs(prefs).catch(() => undefined);
+
+  const analytics = onlyWhenAllowed(
+    services.analytics,
+    (): boolean => journal.state.getState().prefs.analyticsEnabled,
+  );
+  const journal = createJournal({ ...services, analytics }, prefs);
+  analytics.track('appOpened', 1);
+
+  const holidays = createHolidayCalendar(services);
+  void holidays.load(prefs.regionCode, [journal.state.getState().today]);
+  return { ...services, analytics, journal, holidays };
 }
