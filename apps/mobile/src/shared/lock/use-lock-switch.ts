@@ -1,0 +1,35 @@
+import { useRef } from 'react';
+import { showProblem } from '../feedback/feedback';
+import { useJournalState } from '../journal/use-journal';
+import { useServices } from '../services';
+import { checkOwner } from './check-owner';
+
+interface LockSwitch {
+  enabled: boolean;
+  /** Checks the owner first, and changes nothing if that fails. */
+  setEnabled(next: boolean): Promise<void>;
+}
+
+export function useLockSwitch(): LockSwitch {
+  const { journal, lock } = useServices();
+  const enabled = useJournalState((state) => state.prefs.lockEnabled);
+  const checking = useRef(false);
+
+  async function setEnabled(next: boolean): Promise<void> {
+    if (checking.current) return;
+    checking.current = true;
+    const check = await checkOwner(lock, next ? 'Turn on the lock' : 'Turn off the lock');
+    checking.current = false;
+
+    if (check === 'noPasscode' && next) {
+      showProblem(
+        'Set a passcode first',
+        'The lock uses this phone’s own face, fingerprint or passcode. Add one in the phone’s settings, then try again.',
+      );
+    } else if (check !== 'failed') {
+      await journal.setPrefs({ lockEnabled: next });
+    }
+  }
+
+  return { enabled, setEnabled };
+}
