@@ -1,6 +1,7 @@
 import { colors } from '@stickleaf/tokens';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { LockGate } from '../features/lock/lock-gate';
 import { WelcomeScreen } from '../features/welcome/welcome-screen';
 import { FeedbackHost } from '../shared/feedback/feedback-host';
 import { useJournalState } from '../shared/journal/use-journal';
@@ -12,8 +13,10 @@ export function RootLayout(): ReactNode {
   const welcomeSeen = useJournalState((state) => state.prefs.welcomeSeen);
   useMidnightWatch();
   return (
-    <FeedbackHost>
-      {welcomeSeen ? <Stack screenOptions={screenOptions} /> : <WelcomeScreen />}
-    </FeedbackHost>
+    <LockGate>
+      <FeedbackHost>
+        {welcomeSeen ? <Stack screenOptions={screenOptions} /> : <WelcomeScreen />}
+      </FeedbackHost>
+    </LockGate>
   );
 }
