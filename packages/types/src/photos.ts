@@ -33,4 +33,6 @@ export interface PhotoLibrary {
   takePendingPick(): Promise<PickedPhoto | null>;
   /** Deletes every copy of a photo that the picker, the camera or the scaler left behind. */
   discardCopies(): Promise<void>;
+  /** Leads to where the user can allow the camera. */
+  openCameraSettings(): Promise<void>;
 }
