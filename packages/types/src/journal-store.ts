@@ -12,10 +12,25 @@ export class StorageFullError extends Error {
   override name = 'StorageFullError';
 }
 
-/** Everything that is kept. Writes land in the order they were asked for, and reject on failure. */
+/** A write failed after its change was safe. The change stands, and is finished later. */
+export class UnfinishedChangeError extends Error {
+  override name = 'UnfinishedChangeError';
+}
+
+export interface DayPage {
+  dayKey: DayKey;
+  placements: readonly Placement[];
+}
+
+/**
+ * Everything that is kept. Writes land in the order they were asked for, and reject on failure.
+ * A rejected change was not made, unless the error is an `UnfinishedChangeError`.
+ */
 export interface JournalStore {
   /** Recovers lost records and finishes interrupted changes. Call it first. */
   open(): Promise<OpenedJournal>;
+  /** Resolves the first time that something can't be recovered and is set aside. */
+  whenSetAside(): Promise<void>;
   savePrefs(prefs: Prefs): Promise<void>;
 
   /** One list for each day asked for, in z-order. */
@@ -24,15 +39,20 @@ export interface JournalStore {
   /** Every day with content, newest first. Its cost grows with the journal. */
   listDays(): Promise<DayKey[]>;
 
-  /** The months in which stickers were made, newest first. */
+  /** Every month from the newest sticker's back to the oldest's. Some may be empty. */
   listStickerMonths(): Promise<MonthKey[]>;
   /** Newest first. */
   readStickerMonth(month: MonthKey): Promise<Sticker[]>;
   /** Leaves out ids that have no record. */
   readStickers(ids: readonly string[]): Promise<Sticker[]>;
   countStickers(): Promise<number>;
-  /** Writes the image files, then the record. */
-  addSticker(id: string, createdAt: Timestamp, draft: StickerDraft): Promise<Sticker>;
+  /** Writes the image files, then the record, together with the page that shows it. */
+  addSticker(
+    id: string,
+    createdAt: Timestamp,
+    draft: StickerDraft,
+    page?: DayPage,
+  ): Promise<Sticker>;
   listDaysWithSticker(id: string): Promise<DayKey[]>;
   /** Also removes every placement of it. */
   deleteSticker(id: string): Promise<void>;

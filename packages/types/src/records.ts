@@ -89,3 +89,8 @@ export interface Prefs {
   /** The date on which the app was last in front. */
   lastOpenedDay: DayKey;
 }
+
+/** The user's choices stay. The tip comes back, since no sticker is left. */
+export function prefsAfterDeleteAll(prefs: Prefs): Prefs {
+  return { ...prefs, firstStickerTipDone: false };
+}

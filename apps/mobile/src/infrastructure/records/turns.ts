@@ -1,0 +1,27 @@
+/** Runs a task once all those handed in before it have ended. */
+export type InTurn = <T>(task: () => Promise<T>) => Promise<T>;
+
+/** Few enough records that neither the screen nor a save waits long for one turn. */
+const RECORDS_PER_TURN = 40;
+
+export function createTurns(): InTurn {
+  let last: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}
+
+/** Works through a long list a turn at a time, so that other tasks can come between. */
+export async function inManyTurns<T, Result>(
+  inTurn: InTurn,
+  items: readonly T[],
+  work: (batch: T[]) => Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (let start = 0; start < items.length; start += RECORDS_PER_TURN) {
+    results.push(await inTurn(() => work(items.slice(start, start + RECORDS_PER_TURN))));
+  }
+  return results;
+}
