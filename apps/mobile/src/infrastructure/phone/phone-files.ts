@@ -1,0 +1,51 @@
+import type { FileStore } from '@stickleaf/types';
+import { Directory, File, Paths } from 'expo-file-system';
+import { excludeFromBackup } from '../../../modules/backup-exclusion';
+
+const IF_MISSING = { intermediates: true, idempotent: true };
+
+/** Files in one folder that no backup takes. */
+export function createPhoneFiles(place: 'document' | 'cache', name: string): FileStore {
+  const root = new Directory(Paths[place], name);
+  let excluded = false;
+
+  // The mark is on the folder, so it is set at each launch and whenever the folder is made anew.
+  function readyRoot(): Directory {
+    excluded &&= root.exists;
+    if (!excluded) {
+      root.create(IF_MISSING);
+      excludeFromBackup(root.uri);
+      excluded = true;
+    }
+    return root;
+  }
+
+  const fileAt = (path: string): File => new File(readyRoot(), path);
+  const folderAt = (path: string): Directory => new Directory(readyRoot(), path);
+  const ifThere = <T extends File | Directory>(entry: T): T | null => (entry.exists ? entry : null);
+  const entryAt = (path: string): File | Directory | null =>
+    ifThere(folderAt(path)) ?? ifThere(fileAt(path));
+
+  return {
+    readBytes: async (path) => ifThere(fileAt(path))?.bytes() ?? null,
+    readText: async (path) => ifThere(fileAt(path))?.text() ?? null,
+    async write(path, content) {
+      const file = fileAt(path);
+      file.parentDirectory.create(IF_MISSING);
+      file.write(content);
+    },
+    async move(from, to) {
+      const source = entryAt(from);
+      // The library would put a folder inside an existing one, rather than refuse.
+      if (!source || entryAt(to)) throw new Error(`Cannot move ${from} to ${to}`);
+      const target = source instanceof File ? fileAt(to) : folderAt(to);
+      target.parentDirectory.create(IF_MISSING);
+      await source.move(target);
+    },
+    remove: async (path) => entryAt(path)?.delete(),
+    list: async (folder) => (ifThere(folderAt(folder))?.list() ?? []).map((entry) => entry.name),
+    // It can be null on iOS, despite its type.
+    freeBytes: async () => Paths.availableDiskSpace ?? null,
+    uri: async (path) => ifThere(fileAt(path))?.uri ?? null,
+  };
+}
