@@ -8,6 +8,9 @@ import type { PhotoScaler, WorkingCopy } from '@stickleaf/types';
 
 type Drawing = OffscreenCanvasRenderingContext2D;
 
+/** A HEIC names its gamut in an ICC profile, as ASCII or UTF-16, or as `nclx` primaries 12. */
+const DISPLAY_P3_MARKS = ['Display P3', [...'Display P3'].join('\0'), 'colrnclx\0\x0c'];
+
 function drawWithin(bitmap: ImageBitmap, maxSide: number): Drawing {
   const { width, height } = shrinkToFit(bitmap, maxSide);
   const drawing = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
@@ -18,16 +21,11 @@ function drawWithin(bitmap: ImageBitmap, maxSide: number): Drawing {
   return drawing;
 }
 
-/** A HEIC names its gamut in an ICC profile, as ASCII or UTF-16, or as `nclx` primaries 12. */
-function isDisplayP3({ bytes }: PhotoHeader): boolean {
-  return /Display P3|colrnclx\f/.test(new TextDecoder('latin1').decode(bytes).replaceAll('\0', ''));
-}
-
 async function drawHeic(blob: Blob, header: PhotoHeader, maxSide: number): Promise<Drawing> {
   const { heicTo } = await import('heic-to');
   const drawing = drawWithin(await heicTo({ blob, type: 'bitmap' }), maxSide);
   // The decoder ignores colour profiles, which would leave an iPhone's photos dull.
-  if (isDisplayP3(header)) {
+  if (DISPLAY_P3_MARKS.some(header.mentions)) {
     const { width, height } = drawing.canvas;
     const { data } = drawing.getImageData(0, 0, width, height);
     drawing.putImageData(new ImageData(data, width, height, { colorSpace: 'display-p3' }), 0, 0);
@@ -36,7 +34,7 @@ async function drawHeic(blob: Blob, header: PhotoHeader, maxSide: number): Promi
 }
 
 async function encode({ canvas }: Drawing, type: string): Promise<Uint8Array> {
-  const blob = await canvas.convertToBlob({ type, quality: 1 });
+  const blob = await canvas.convertToBlob({ type, quality: 0.95 });
   return new Uint8Array(await blob.arrayBuffer());
 }
 
@@ -51,7 +49,7 @@ async function makeWorkingCopy(uri: string, maxSide: number): Promise<WorkingCop
       ? await drawHeic(blob, header, maxSide)
       : drawWithin(await createImageBitmap(blob), maxSide);
   const { width, height } = drawing.canvas;
-  const type = header?.format === 'jpeg' ? 'image/jpeg' : 'image/png';
+  const type = header?.opaque ? 'image/jpeg' : 'image/png';
   return { width, height, encoded: await encode(drawing, type) };
 }
 

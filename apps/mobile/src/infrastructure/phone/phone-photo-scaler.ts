@@ -1,9 +1,8 @@
 import type { PhotoScaler, WorkingCopy } from '@stickleaf/types';
 import { randomUUID } from 'expo-crypto';
 import { File, FileMode, Paths } from 'expo-file-system';
-import { Image } from 'expo-image';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { Platform } from 'react-native';
+import { Image, type ImageRef } from 'expo-image';
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 import { admitPhoto, refusePhoto } from '../photos/admit-photo';
 import { shrinkToFit } from '../photos/shrink-to-fit';
 
@@ -13,6 +12,15 @@ function readStart(file: File, length: number): Uint8Array {
     return handle.readBytes(length);
   } finally {
     handle.close();
+  }
+}
+
+function manipulate(loaded: ImageRef, uri: string): ImageManipulatorContext {
+  try {
+    return ImageManipulator.manipulate(loaded);
+  } catch {
+    // Android loads an animated format as no bitmap, so the first frame is read from the file.
+    return ImageManipulator.manipulate(uri);
   }
 }
 
@@ -27,13 +35,11 @@ async function scale(uri: string, maxSide: number, format: SaveFormat): Promise<
   try {
     // expo-image decodes straight to this size. The manipulator would decode every pixel.
     const loaded = hold(await Image.loadAsync(uri, { maxWidth: maxSide, maxHeight: maxSide }));
-    // Android loads an animation as no bitmap, so the manipulator reads its first frame itself.
-    const source = Platform.OS === 'android' && loaded.isAnimated ? uri : loaded;
-    const context = hold(ImageManipulator.manipulate(source));
+    const context = hold(manipulate(loaded, uri));
     const size = shrinkToFit(hold(await context.renderAsync()), maxSide);
-    // Resizing also redraws, which is what turns an iPhone's Display P3 into sRGB.
+    // Resized even when it fits: with our patch, that turns an iPhone's Display P3 into sRGB.
     const image = hold(await context.resize(size).renderAsync());
-    const saved = new File((await image.saveAsync({ format, compress: 1 })).uri);
+    const saved = new File((await image.saveAsync({ format, compress: 0.95 })).uri);
     const encoded = await saved.bytes().finally(() => saved.delete());
     return { ...size, encoded };
   } finally {
@@ -48,7 +54,7 @@ async function makeWorkingCopy(uri: string, maxSide: number): Promise<WorkingCop
     byteLength: file.size,
     readStart: (length) => readStart(file, length),
   });
-  return scale(uri, maxSide, header?.format === 'jpeg' ? SaveFormat.JPEG : SaveFormat.PNG);
+  return scale(uri, maxSide, header?.opaque ? SaveFormat.JPEG : SaveFormat.PNG);
 }
 
 export const phonePhotoScaler: PhotoScaler = {

@@ -7,6 +7,11 @@ const MAX_BYTES = 100_000_000;
 /** A portrait photo's depth map can put megabytes of metadata before its size. */
 const HEADER_LENGTHS = [256_000, 8_000_000];
 
+const HEIC_ALPHA_PLANES = [
+  'urn:mpeg:hevc:2015:auxid:1',
+  'urn:mpeg:mpegB:cicp:systems:auxiliary:alpha',
+];
+
 interface PhotoFile {
   byteLength: number;
   readStart(length: number): Uint8Array | Promise<Uint8Array>;
@@ -14,7 +19,23 @@ interface PhotoFile {
 
 export interface PhotoHeader {
   format: ImageType;
-  bytes: Uint8Array;
+  /** Known to have no alpha, so its working copy can be a JPEG, which is quicker than a PNG. */
+  opaque: boolean;
+  mentions(text: string): boolean;
+}
+
+function includesText(bytes: Uint8Array, text: string): boolean {
+  const [first = 0, ...rest] = Array.from(text, (letter) => letter.charCodeAt(0));
+  for (let at = bytes.indexOf(first); at !== -1; at = bytes.indexOf(first, at + 1)) {
+    if (rest.every((code, step) => bytes[at + 1 + step] === code)) return true;
+  }
+  return false;
+}
+
+function describe(format: ImageType, bytes: Uint8Array): PhotoHeader {
+  const mentions = (text: string): boolean => includesText(bytes, text);
+  const opaque = format === 'jpeg' || (format === 'heic' && !HEIC_ALPHA_PLANES.some(mentions));
+  return { format, opaque, mentions };
 }
 
 /**
@@ -31,7 +52,7 @@ export async function admitPhoto({
     const found = imageDimensionsFromData(bytes);
     if (!found) continue;
     if (found.width * found.height > MAX_PIXELS) throw new PhotoError('tooLarge');
-    return { format: found.type, bytes };
+    return describe(found.type, bytes);
   }
   return null;
 }
