@@ -3,6 +3,7 @@ const path = require('node:path');
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescript = require('typescript-eslint');
+const { shippedRules, workletRules } = require('./scripts/phone/lint-rules');
 
 const app = 'apps/mobile';
 const src = `${app}/src`;
@@ -82,6 +83,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: [`{${app},packages}/**/*.{ts,tsx}`], ignores: tests, rules: shippedRules },
+  { files: ['**/*.worklet.ts'], rules: workletRules },
   {
     files: tests,
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },

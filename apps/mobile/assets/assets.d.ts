@@ -5,9 +5,11 @@ declare module '*.png' {
 }
 
 declare module '*.svg' {
-  export { default } from '*.png';
+  const asset: number;
+  export default asset;
 }
 
 declare module '*.onnx' {
-  export { default } from '*.png';
+  const asset: number;
+  export default asset;
 }
