@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../../shared/controls/button';
+import { SETBACKS } from '../setbacks';
+import { StepFrame } from '../step-frame';
+import { ToolRow, ToolTile } from '../tool-tile';
+import type { CutoutState } from '../use-cutout';
+import { PreviewStage } from './preview-stage';
+
+interface Props extends Pick<CutoutState, 'photo' | 'cut' | 'setback'> {
+  saving: boolean;
+  onUseSticker(): void;
+  onUseWhole(): void;
+  onChooseSubject(): void;
+  onTouchUp(): void;
+  onRetry(): void;
+  onCancel(): void;
+}
+
+function wordsFor({ cut, setback }: Props): { title: string; message?: string } {
+  if (setback) return SETBACKS[setback];
+  if (!cut) return { title: 'Cutting it out…' };
+  return {
+    title: 'Your sticker',
+    message: cut.doubtful ? 'Not quite it? Choose the subject.' : undefined,
+  };
+}
+
+export function Preview(props: Props): ReactNode {
+  const { photo, cut, setback, saving, onRetry, onCancel } = props;
+  const { title, message } = wordsFor(props);
+  const unusable = setback !== null && photo === null;
+  const retry = (
+    <Button label="Retry" tone={unusable ? 'accent' : 'link'} disabled={saving} onPress={onRetry} />
+  );
+  return (
+    <StepFrame
+      title={title}
+      hint={message}
+      corner={!unusable && retry}
+      onCancel={onCancel}
+      renderStage={(stage) => (
+        <PreviewStage stage={stage} photo={photo} cut={cut} working={!cut && !setback} />
+      )}
+    >
+      {unusable ? retry : <Choices {...props} />}
+    </StepFrame>
+  );
+}
+
+function Choices({ photo, cut, setback, saving, ...actions }: Props): ReactNode {
+  const whole = {
+    label: 'Use whole photo',
+    onPress: actions.onUseWhole,
+    disabled: saving || !photo,
+  };
+  const choose = { label: 'Choose subject', onPress: actions.onChooseSubject };
+  if (setback) {
+    return (
+      <>
+        {setback === 'none' && <Button {...choose} tone="plain" disabled={saving} />}
+        <Button {...whole} />
+      </>
+    );
+  }
+  const disabled = saving || !cut;
+  return (
+    <>
+      <ToolRow>
+        <ToolTile
+          {...choose}
+          icon="chooseSubject"
+          highlighted={cut?.doubtful}
+          disabled={disabled}
+        />
+        <ToolTile icon="brush" label="Touch up" onPress={actions.onTouchUp} disabled={disabled} />
+        <ToolTile {...whole} icon="photo" />
+      </ToolRow>
+      <Button label="Use sticker" onPress={actions.onUseSticker} disabled={disabled} />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useEffect, useRef } from 'react';
+import { showProblem } from '../../shared/feedback/feedback';
+import { useOneAtATime } from '../../shared/use-one-at-a-time';
+import { SETBACKS } from './setbacks';
+
+type Job = (isWanted: () => boolean) => Promise<unknown>;
+
+/** Runs one job at a time, and tells the user if it fails while its screen is still open. */
+export function useJob(failureTitle: string): [busy: boolean, start: (job: Job) => void] {
+  const [runAlone, busy] = useOneAtATime();
+  const mounted = useRef(false);
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
+
+  function start(job: Job): void {
+    runAlone(() => job(() => mounted.current)).catch(() => {
+      if (mounted.current) showProblem(failureTitle, SETBACKS.unopened.message);
+    });
+  }
+  return [busy, start];
+}

@@ -1,0 +1,160 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import type {
+  Box,
+  Cut,
+  Extraction,
+  LoadSubjectModel,
+  Mask,
+  ModelPass,
+  OpenPhoto,
+  PhotoScaler,
+  SubjectModel,
+  WorkingCopy,
+} from '@stickleaf/types';
+import { drawSticker, STICKER_SIDE } from './drawing/draw-sticker';
+import { modelInputFor, ringsFromAlpha, ringsFromModel } from './drawing/find-rings';
+import { withPainter, type Painter } from './drawing/painter';
+import { toCleanPng } from './drawing/pixels';
+import type { SkiaApi } from './drawing/skia-api';
+import { applyBrush, applyTap } from './drawing/touch-up';
+import type { PhotoFolder } from './photo-folder';
+import { boundsOf, intersection, isSliced, longSide, padded, wholeOf } from './shapes/boxes';
+import { confidenceOf } from './shapes/model-tensors';
+import { roundedRectangle } from './shapes/rings';
+
+const LARGEST_COPY_SIDE = 2560;
+const THUMBNAIL_SIDE = 256;
+/** A subject that spans less of the photo than this is small. */
+const SMALL_SPAN = 0.6;
+const DOUBTFUL_CONFIDENCE = 0.6;
+const SETTLED_CONFIDENCE = 0.75;
+const SECOND_PASS_MARGIN = 0.15;
+const WHOLE_PHOTO_CORNER = 0.07;
+
+export interface CutoutTools {
+  skia: SkiaApi;
+  loadSubjectModel: LoadSubjectModel;
+  photoScaler: PhotoScaler;
+}
+
+export interface PhotoSession extends OpenPhoto {
+  extract(): Promise<Extraction>;
+}
+
+export async function openPhotoSession(
+  { skia, loadSubjectModel, photoScaler }: CutoutTools,
+  folder: PhotoFolder,
+  imagePath: string,
+): Promise<PhotoSession> {
+  const photo = await photoScaler.workingCopy(imagePath, STICKER_SIDE);
+  const whole = wholeOf(photo);
+
+  // Only encoded bytes are kept between steps, so no Skia object outlives a call.
+  function withImage<Result>(
+    copy: WorkingCopy,
+    job: (painter: Painter, image: SkImage) => Result,
+  ): Result {
+    folder.assertOpen();
+    return withPainter(skia, (painter) => job(painter, painter.decode(copy.encoded)));
+  }
+
+  const isSmall = (box: Box): boolean => longSide(box) < SMALL_SPAN * longSide(photo);
+
+  /** A copy with enough pixels in this box, as far as the photo has them. */
+  async function copyFor(box: Box): Promise<WorkingCopy> {
+    if (!isSmall(box) || longSide(photo) < STICKER_SIDE) return photo;
+    folder.assertOpen();
+    const side = Math.ceil((STICKER_SIDE * longSide(photo)) / longSide(box));
+    return photoScaler.workingCopy(imagePath, Math.min(LARGEST_COPY_SIDE, side));
+  }
+
+  async function runModel(
+    model: SubjectModel,
+    copy: WorkingCopy,
+    frame: Box,
+    mirrored = false,
+  ): Promise<ModelPass> {
+    const input = withImage(copy, (painter, image) =>
+      modelInputFor(painter, image, photo, frame, mirrored),
+    );
+    return { frame, probabilities: await model.run(input) };
+  }
+
+  async function draw(mask: Mask, copy: WorkingCopy, doubtful = false): Promise<Cut> {
+    const { png, ...sticker } = withImage(copy, (painter, image) =>
+      drawSticker(painter, image, photo, mask),
+    );
+    const pngPath = await folder.add('sticker.png', png);
+    return { ...sticker, pngPath, kind: 'cutout', mask, doubtful };
+  }
+
+  async function extractFrom(copy: WorkingCopy, frame: Box): Promise<Extraction> {
+    const model = await loadSubjectModel();
+    if (model === 'unsupported') return model;
+    const pass = await runModel(model, copy, frame);
+    const confidence = confidenceOf(pass.probabilities);
+    if (confidence === 0) return 'none';
+    const rings = withPainter(skia, (painter) => ringsFromModel(painter, pass));
+    if (rings.length === 0) return 'none';
+    return draw({ rings, pass }, copy, confidence < DOUBTFUL_CONFIDENCE);
+  }
+
+  /** The mask after a second, closer pass, or the same mask where that doesn't pay or goes wrong. */
+  async function lookAgain(mask: Mask, bounds: Box): Promise<Mask> {
+    const { pass } = mask;
+    if (!pass || (!isSmall(bounds) && confidenceOf(pass.probabilities) > SETTLED_CONFIDENCE))
+      return mask;
+    const model = await loadSubjectModel();
+    if (model === 'unsupported') return mask;
+    const crop = intersection(padded(bounds, SECOND_PASS_MARGIN * longSide(bounds)), whole);
+    // Mirrored, so that its mistakes differ from the first pass's.
+    const second = await runModel(model, photo, crop, true);
+    const rings = withPainter(skia, (painter) => ringsFromModel(painter, pass, second));
+    const lost = rings.length === 0 || confidenceOf(second.probabilities) === 0;
+    return lost || isSliced(boundsOf(rings.flat()), crop, photo) ? mask : { rings, pass };
+  }
+
+  return {
+    path: await folder.add('photo', photo.encoded),
+    width: photo.width,
+    height: photo.height,
+
+    async extract() {
+      const rings = withImage(photo, (_, image) => ringsFromAlpha(image));
+      if (!rings) return extractFrom(photo, whole);
+      return rings.length === 0 ? 'none' : draw({ rings, pass: null }, photo);
+    },
+
+    async refine(cut) {
+      const bounds = boundsOf(cut.mask.rings.flat());
+      const [copy, mask] = await Promise.all([copyFor(bounds), lookAgain(cut.mask, bounds)]);
+      return mask === cut.mask && copy === photo ? cut : draw(mask, copy, cut.doubtful);
+    },
+
+    extractWithin: async (box) => extractFrom(await copyFor(box), intersection(box, whole)),
+
+    touchUp: (mask, touch) => ({
+      ...mask,
+      rings:
+        touch.tool === 'tap'
+          ? withImage(photo, (painter, image) => applyTap(painter, image, mask, touch))
+          : withPainter(skia, (painter) => applyBrush(painter, photo, mask.rings, touch)),
+    }),
+
+    cut: async (mask) => draw(mask, await copyFor(boundsOf(mask.rings.flat()))),
+
+    async cutWhole() {
+      const corner = WHOLE_PHOTO_CORNER * Math.min(photo.width, photo.height);
+      const cut = await draw({ rings: [roundedRectangle(photo, corner)], pass: null }, photo);
+      return { ...cut, kind: 'wholePhoto' };
+    },
+
+    async toDraft({ pngPath, kind, width, height, outline }) {
+      const imagePng = await folder.read(pngPath);
+      const shrunk = await photoScaler.shrinkPng(imagePng, THUMBNAIL_SIDE);
+      // The system's encoder adds metadata of its own.
+      const thumbPng = withPainter(skia, (painter) => toCleanPng(painter, painter.decode(shrunk)));
+      return { kind, width, height, outline, imagePng, thumbPng };
+    },
+  };
+}
