@@ -1,0 +1,113 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { colors, radius } from '@stickleaf/tokens';
+import type { DayKey, Size } from '@stickleaf/types';
+import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { areAllBlank } from '../../shared/calendar/calendar-day';
+import { intoWeeks } from '../../shared/calendar/month-grid';
+import { useCalendarDays } from '../../shared/calendar/use-calendar-days';
+import { useToday } from '../../shared/journal/use-journal';
+import { useMeasuredSize } from '../../shared/layout/use-measured-size';
+import { useScreenEdges } from '../../shared/layout/use-screen-edges';
+import { DayCard } from './day-card';
+import { EmptyMonth } from './empty-month';
+import { FoldingCalendar } from './folding-calendar';
+import { calendarCardHeight, CARD_GAP, FOLDED_EDGE, gutterFor } from './timeline-layout';
+import { timelineRows, type TimelineRow } from './timeline-rows';
+import { useListPosition } from './use-list-position';
+
+interface Props {
+  day: DayKey;
+  onDayChange(day: DayKey): void;
+  onOpenDay(day: DayKey): void;
+}
+
+/** The month round a day: its calendar, over a list of the days with content. */
+export function Timeline(props: Props): ReactNode {
+  const [size, measure] = useMeasuredSize();
+  return (
+    <View onLayout={measure} style={styles.fill}>
+      {size && <SizedTimeline {...props} size={size} />}
+    </View>
+  );
+}
+
+function SizedTimeline({ day, size, onDayChange, onOpenDay }: Props & { size: Size }): ReactNode {
+  const today = useToday();
+  const { aboveTabs } = useScreenEdges();
+  const month = useCalendarDays('month', day);
+  const weeks = useMemo(() => intoWeeks(month), [month]);
+  const rows = useMemo(() => timelineRows(month), [month]);
+  const position = useListPosition(rows);
+  const { list, scrolled, scrollToRow } = position;
+  const gutter = gutterFor(size.width);
+  const openEdge = calendarCardHeight(weeks.length) + CARD_GAP;
+
+  // Another month, or a new first row, starts a new list at its top.
+  const listKey = (rows[0]?.date ?? month[0])?.day;
+  useEffect(() => scrolled.set(0), [scrolled, listKey]);
+
+  const pickDate = useCallback(
+    (picked: DayKey) => {
+      const index = rows.findIndex(({ date }) => date.day === picked);
+      if (index < 0) return onOpenDay(picked);
+      onDayChange(picked);
+      scrollToRow(index);
+    },
+    [rows, onOpenDay, onDayChange, scrollToRow],
+  );
+
+  const renderRow = useCallback<ListRenderItem<TimelineRow>>(
+    ({ item, index }) => {
+      // Room under the last row lets it reach the top, so the calendar folds over any list.
+      const room = { minHeight: size.height - FOLDED_EDGE, paddingBottom: aboveTabs - CARD_GAP };
+      return (
+        <View style={index === rows.length - 1 && room}>
+          <DayCard row={item} onOpen={onOpenDay} />
+        </View>
+      );
+    },
+    [rows.length, size.height, aboveTabs, onOpenDay],
+  );
+
+  return (
+    <>
+      <View style={[styles.overList, { left: gutter, right: gutter }]}>
+        <FoldingCalendar
+          weeks={weeks}
+          position={position}
+          openDay={day === today ? null : day}
+          onPick={pickDate}
+        />
+      </View>
+      <FlashList
+        key={listKey}
+        ref={list}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOfRow}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingTop: openEdge, paddingHorizontal: gutter }}
+        ListEmptyComponent={
+          <View style={{ minHeight: size.height - openEdge, paddingBottom: aboveTabs }}>
+            {areAllBlank(month) && <EmptyMonth day={day} />}
+          </View>
+        }
+      />
+    </>
+  );
+}
+
+const keyOfRow = ({ items }: TimelineRow): string => String(items[0]?.id);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // Paper behind the calendar's top corners, so that rows don't show through them.
+  overList: {
+    position: 'absolute',
+    zIndex: 1,
+    borderBottomLeftRadius: radius.round,
+    borderBottomRightRadius: radius.round,
+    backgroundColor: colors.page,
+  },
+});
