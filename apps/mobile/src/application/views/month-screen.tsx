@@ -1,6 +1,37 @@
+import { formatDay } from '@stickleaf/types';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { EmptyPile } from '../../features/month/empty-pile';
+import { monthLabel } from '../../features/month/month-stickers';
+import { PileBox } from '../../features/month/pile-box';
+import { useMonthStickers } from '../../features/month/use-month-stickers';
+import { useScreenEdges } from '../../shared/layout/use-screen-edges';
+import { useCountVisits } from '../../shared/navigation/use-count-visits';
+import { useIsAppInFront } from '../../shared/navigation/use-is-app-in-front';
+import { openDay, useViewDate } from './use-view-date';
 import { ViewFrame } from './view-frame';
 
 export function MonthScreen(): ReactNode {
-  return <ViewFrame view="month" label="" title="Month" children={null} />;
+  const [day] = useViewDate();
+  const month = useMonthStickers(day);
+  const focused = useIsFocused();
+  const inFront = useIsAppInFront();
+  const { aboveTabs } = useScreenEdges();
+  useCountVisits('monthOpened');
+  return (
+    <ViewFrame
+      paper
+      view="month"
+      label={monthLabel(formatDay(day, 'YYYY'), month)}
+      title={formatDay(day, 'MMMM')}
+    >
+      {month?.total === 0 ? (
+        <EmptyPile day={day} onOpenDay={openDay} />
+      ) : (
+        month && <PileBox items={month.items} visible={focused && inFront} onOpenDay={openDay} />
+      )}
+      <View style={{ height: aboveTabs }} />
+    </ViewFrame>
+  );
 }

@@ -1,0 +1,45 @@
+import type { PileItem } from '@stickleaf/mobile/src/features/month/month-stickers';
+import { createWorld } from '@stickleaf/mobile/src/features/month/physics/create-world.worklet';
+import { nextRandom } from '@stickleaf/mobile/src/features/month/physics/random.worklet';
+import type { World } from '@stickleaf/mobile/src/features/month/physics/world';
+import { planPile } from '@stickleaf/mobile/src/features/month/plan-pile';
+import type { Sticker } from '@stickleaf/types';
+
+/** The pile's box on a 390 × 844 screen, and how far down the screen it starts. */
+export const PHONE_BOX = { width: 390, height: 640 };
+const DROP = 120;
+
+export function seededRandom(seed: number): () => number {
+  const source = { randomState: seed * 7919 };
+  return () => nextRandom(source);
+}
+
+/** An oval sticker whose long axis lies at `angle` in its picture. */
+export function oval(length: number, girth: number, angle = 0): PileItem {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const width = Math.hypot(length * cos, girth * sin);
+  const height = Math.hypot(length * sin, girth * cos);
+  const ring = Array.from({ length: 96 }, (_, index) => {
+    const along = (length / 2) * Math.cos((index * Math.PI) / 48);
+    const across = (girth / 2) * Math.sin((index * Math.PI) / 48);
+    return [width / 2 + along * cos - across * sin, height / 2 + along * sin + across * cos];
+  });
+  const sticker = { width, height, outline: [ring.flat()] } as Sticker;
+  return { id: 'oval', day: '2027-07-04', sticker };
+}
+
+/** A world in which these stickers are about to pour in. */
+export function pileOf(items: PileItem[], seed = 1, box = PHONE_BOX): World {
+  const starts = planPile(items, box, DROP, seed).pieces.map(({ start }) => start);
+  return createWorld(box, starts, seed);
+}
+
+/** One pen and one cup in every six, and the rest anywhere between. */
+export function randomPile(count: number, seed: number, box = PHONE_BOX): World {
+  const random = seededRandom(seed);
+  const items = Array.from({ length: count }, (_, index) => {
+    const girth = [130, 1000][(index + seed) % 6] ?? 400 + 600 * random();
+    return oval(1000, girth, random() * Math.PI);
+  });
+  return pileOf(items, seed, box);
+}
