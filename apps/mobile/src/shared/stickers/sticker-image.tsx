@@ -1,9 +1,9 @@
-import { colors, radius } from '@stickleaf/tokens';
+import { colors } from '@stickleaf/tokens';
 import type { Sticker } from '@stickleaf/types';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import { Icon } from '../controls/icon';
+import { MissingImage } from './missing-image';
 import { useFileUri } from './use-file-uri';
 
 /** Up to this many screen pixels, the 256 px thumbnail looks as sharp as the full image. */
@@ -25,13 +25,7 @@ export function StickerImage({ sticker, side, shadow = true }: Props): ReactNode
   const size = { width: sticker.width * scale, height: sticker.height * scale };
 
   if (uri === undefined) return <View style={size} />;
-  if (uri === null || uri === brokenUri) {
-    return (
-      <View testID="missing-image" style={[styles.missing, size]}>
-        <Icon name="photo" color="quiet" />
-      </View>
-    );
-  }
+  if (uri === null || uri === brokenUri) return <MissingImage size={size} />;
   // expo-image would otherwise keep its own copy of the sticker on disk.
   const image = { source: uri, recyclingKey: uri, cachePolicy: 'memory', alt: '' } as const;
   return (
@@ -45,12 +39,4 @@ export function StickerImage({ sticker, side, shadow = true }: Props): ReactNode
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   shadow: { position: 'absolute', top: 1, bottom: -2, left: -0.5, right: -0.5, opacity: 0.13 },
-  missing: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.soft,
-    borderWidth: 3,
-    borderColor: colors.dieCut,
-    backgroundColor: colors.sunk,
-  },
 });
