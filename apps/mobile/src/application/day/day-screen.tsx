@@ -1,6 +1,58 @@
-import type { ReactNode } from 'react';
-import { ViewFrame } from '../views/view-frame';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PagePager } from '../../features/page/page-pager';
+import { PageTools } from '../../features/page/page-tools';
+import { Covered } from '../../shared/layout/covered';
+import { useMeasuredSize } from '../../shared/layout/use-measured-size';
+import { useBackButton } from '../../shared/navigation/use-back-button';
+import { usePendingPick } from '../sticker-flow/use-pending-pick';
+import { useViewDate } from '../views/use-view-date';
+import { ViewButtons } from '../views/view-buttons';
+import { ViewTabs } from '../views/view-tabs';
+import { DayTask, type Task } from './day-task';
+import { useFollowToday } from './use-follow-today';
+import { useSelection } from './use-selection';
 
 export function DayScreen(): ReactNode {
-  return <ViewFrame view="day" label="" title="Day" children={null} />;
+  const [day, setDay] = useViewDate();
+  const [selectedId, select] = useSelection(day);
+  const [task, setTask] = useState<Task | null>(null);
+  const [size, onLayout] = useMeasuredSize();
+
+  useFollowToday(day, setDay, task !== null || selectedId !== null);
+  useBackButton(() => select(null), selectedId !== null && task === null);
+  usePendingPick((photo) => setTask({ kind: 'sticker', day, photo }));
+
+  function closeTask(placementId?: string): void {
+    setTask(null);
+    if (placementId) select(placementId);
+  }
+
+  return (
+    <View onLayout={onLayout} style={styles.screen}>
+      <Covered when={task !== null}>
+        {size && (
+          <PagePager
+            day={day}
+            size={size}
+            selectedId={selectedId}
+            onSelect={select}
+            onDayChange={setDay}
+            onPressDate={() => setTask({ kind: 'jump', day })}
+            onEditText={(editing) => setTask({ kind: 'text', day, editing })}
+          />
+        )}
+        <ViewButtons view="day" day={day} onDayChange={setDay} />
+        <PageTools
+          day={day}
+          onAddSticker={() => setTask({ kind: 'sticker', day })}
+          onAddText={() => setTask({ kind: 'text', day })}
+        />
+        <ViewTabs view="day" day={day} />
+      </Covered>
+      {task && <DayTask task={task} onJump={setDay} onClose={closeTask} />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });

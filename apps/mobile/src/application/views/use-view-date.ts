@@ -1,6 +1,6 @@
 import { isDayKey, type DayKey } from '@stickleaf/types';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useToday } from '../../shared/journal/use-journal';
 import { viewPath } from './views';
 
@@ -11,7 +11,11 @@ export function useViewDate(): [DayKey, (day: DayKey) => void] {
   const today = useToday();
   // Changing params keeps the screen and its canvases; navigating would stack one per date.
   const setDate = useCallback((day: DayKey) => navigation.setParams({ date: day }), [navigation]);
-  return [isDayKey(date) ? date : today, setDate];
+  const day = isDayKey(date) ? date : today;
+  useEffect(() => {
+    if (day !== date) setDate(day);
+  }, [day, date, setDate]);
+  return [day, setDate];
 }
 
 export function openDay(day: DayKey): void {

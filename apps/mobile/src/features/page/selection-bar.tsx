@@ -1,0 +1,104 @@
+import { radius, space } from '@stickleaf/tokens';
+import type { Placement } from '@stickleaf/types';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../shared/controls/app-text';
+import { Icon, type IconName } from '../../shared/controls/icon';
+import { Tappable } from '../../shared/controls/tappable';
+import { showToast } from '../../shared/feedback/feedback';
+import { playHaptic } from '../../shared/feedback/haptics';
+import { useJournalState } from '../../shared/journal/use-journal';
+import { Appear } from '../../shared/layout/appear';
+import { surfaces } from '../../shared/layout/surfaces';
+import { useServices } from '../../shared/services';
+import { SELECTION_BAR_HEIGHT } from './page-layout';
+
+interface ActionProps {
+  icon: IconName;
+  label: string;
+  color?: 'destructive';
+  disabled?: boolean;
+  onPress(): void;
+}
+
+function Action({ icon, label, color, ...press }: ActionProps): ReactNode {
+  return (
+    <Tappable {...press} style={styles.action}>
+      <Icon name={icon} size={20} color={color} />
+      <AppText color={color} centered maxFontSizeMultiplier={1.3} style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+interface Props {
+  placement: Placement;
+  top: number;
+  onEditText(): void;
+}
+
+export function SelectionBar({ placement, top, onEditText }: Props): ReactNode {
+  const { journal } = useServices();
+  const { id, dayKey } = placement;
+  const page = useJournalState(({ pages }) => pages[dayKey]) ?? [];
+  const layer = page.findIndex((other) => other.id === id) + 1;
+
+  function moveLayer(direction: 1 | -1): void {
+    const next = layer + direction;
+    playHaptic();
+    showToast(next === page.length ? 'Week cover' : `Layer ${next} of ${page.length}`);
+    void journal.moveLayer(dayKey, id, direction);
+  }
+
+  function remove(): void {
+    playHaptic();
+    void journal.removePlacement(dayKey, id);
+  }
+
+  return (
+    <Appear
+      role="toolbar"
+      aria-label="Selected item"
+      style={[surfaces.floating, styles.bar, { top }]}
+    >
+      {placement.type === 'text' && <Action icon="edit" label="Edit text" onPress={onEditText} />}
+      <Action
+        icon="bringForward"
+        label="Bring forward"
+        disabled={layer === page.length}
+        onPress={() => moveLayer(1)}
+      />
+      <Action
+        icon="sendBack"
+        label="Send back"
+        disabled={layer === 1}
+        onPress={() => moveLayer(-1)}
+      />
+      <Action icon="trash" label="Remove from page" color="destructive" onPress={remove} />
+    </Appear>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    minHeight: SELECTION_BAR_HEIGHT,
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.soft,
+  },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 48,
+    alignItems: 'center',
+    gap: 3,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    paddingHorizontal: space.xs,
+  },
+  label: { fontSize: 12, lineHeight: 14 },
+});

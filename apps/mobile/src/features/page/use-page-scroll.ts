@@ -1,0 +1,57 @@
+import { duration } from '@stickleaf/tokens';
+import { useLayoutEffect } from 'react';
+import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { clamp } from './touch/geometry.worklet';
+
+const SLIDE = { duration: duration.slow, easing: Easing.bezier(0.2, 0.7, 0.3, 1) };
+/** A browser follows a mouse drag with a click on whatever the drag began on. */
+const CLICK_AFTER_DRAG_MS = 100;
+
+export interface PageScroll {
+  /** The page number at the screen's left edge; fractional during a turn. */
+  position: SharedValue<number>;
+  /** Whether a swipe has turned to a page that React hasn't opened yet. */
+  isLeaving(): boolean;
+  dragBy(pageWidths: number): void;
+  release(direction: number): void;
+  wasJustDragged(): boolean;
+}
+
+/** Slides the pages under a finger, and to whichever page is opened. Its functions are worklets. */
+export function usePageScroll(openNumber: number, onTurn: (to: number) => void): PageScroll {
+  const position = useSharedValue(openNumber);
+  const resting = useSharedValue(openNumber);
+  const releasedAt = useSharedValue(0);
+
+  useLayoutEffect(() => {
+    const jump = Math.abs(resting.get() - openNumber);
+    if (jump === 0) return;
+    resting.set(openNumber);
+    position.set(jump === 1 ? withTiming(openNumber, SLIDE) : openNumber);
+  }, [openNumber, position, resting]);
+
+  return {
+    position,
+    isLeaving: () => {
+      'worklet';
+      return resting.get() !== openNumber;
+    },
+    dragBy: (pageWidths) => {
+      'worklet';
+      position.set(resting.get() - clamp(pageWidths, -1, 1));
+    },
+    release: (direction) => {
+      'worklet';
+      const target = resting.get() + direction;
+      resting.set(target);
+      releasedAt.set(Date.now());
+      position.set(withTiming(target, SLIDE));
+      if (direction !== 0) scheduleOnRN(onTurn, target);
+    },
+    wasJustDragged: () => {
+      'worklet';
+      return Math.abs(Date.now() - releasedAt.get()) < CLICK_AFTER_DRAG_MS;
+    },
+  };
+}
