@@ -28,9 +28,9 @@ export function createJournalStore({
   files,
 }: Pick<Device, 'keyValues' | 'files'>): JournalStore {
   const records = createCheckedRecords(keyValues, files);
-  const stickers = createStickerChanges(records, files);
-  const deleteAll = createDeleteAll(records, keyValues, files);
   const space = createFreeSpace(files);
+  const stickers = createStickerChanges(records, files, space);
+  const deleteAll = createDeleteAll(records, keyValues, files);
   const nextTurn = createTurns();
 
   const inTurn: InTurn = (task) =>
@@ -41,8 +41,6 @@ export function createJournalStore({
       const result = await task();
       return records.isUnfinished() ? throwUnfinished() : result;
     });
-
-  const inRoomyTurn: InTurn = (task) => inTurn(() => space.makeRoomFor(task));
 
   const readCounters = async (): Promise<Counters> =>
     (await records.read(COUNTERS_KEY, countersRecord)) ?? {};
@@ -56,7 +54,7 @@ export function createJournalStore({
     await records.finish().catch(leaveForLater);
     if (format === 'unmarked') await space.makeRoomFor(() => records.commit(formatChange));
     if (format === 'wiped') refillRecordStore(records, inTurn).catch(leaveForLater);
-    if (await stickers.loadDiscards()) stickers.sweep(inRoomyTurn).catch(leaveForLater);
+    if (await stickers.loadDiscards()) stickers.sweep(inTurn).catch(leaveForLater);
     return { status: 'ready', prefs: await records.read(PREFS_KEY, prefsRecord) };
   }
 
@@ -90,8 +88,8 @@ export function createJournalStore({
       return (await inManyTurns(inTurn, days, (batch) => daysShowing(records, batch, id))).flat();
     },
     async deleteSticker(id) {
-      await inRoomyTurn(() => stickers.discard(id));
-      await stickers.sweep(inRoomyTurn).catch(throwUnfinished);
+      await inTurn(() => stickers.discard(id));
+      await stickers.sweep(inTurn).catch(throwUnfinished);
       await inTurn(records.finish).catch(throwUnfinished);
     },
 

@@ -7,6 +7,7 @@ import type {
   Timestamp,
 } from '@stickleaf/types';
 import type { CheckedRecords } from './checked-records';
+import type { FreeSpace } from './free-space';
 import { DISCARDS_KEY, imagePathsOf } from './journal-layout';
 import { listDays, pageChange, readPages } from './page-records';
 import { discardsRecord, type Change } from './record-schemas';
@@ -33,7 +34,11 @@ const discardsChange = (ids: string[]): Change => ({
   [DISCARDS_KEY]: ids.length > 0 ? discardsRecord.encode(ids) : null,
 });
 
-export function createStickerChanges(records: CheckedRecords, files: FileStore): StickerChanges {
+export function createStickerChanges(
+  records: CheckedRecords,
+  files: FileStore,
+  space: FreeSpace,
+): StickerChanges {
   const discarded = new Set<string | null>();
 
   const readDiscards = async (): Promise<string[]> =>
@@ -41,6 +46,9 @@ export function createStickerChanges(records: CheckedRecords, files: FileStore):
 
   const withoutDiscards = (page: readonly Placement[]): Placement[] =>
     page.filter(({ stickerId }) => !discarded.has(stickerId));
+
+  const commitRemoval = (change: Change): Promise<void> =>
+    space.makeRoomFor(() => records.commit(change));
 
   async function removeImages(): Promise<string[]> {
     const ids = await readDiscards();
@@ -67,7 +75,7 @@ export function createStickerChanges(records: CheckedRecords, files: FileStore):
       return sticker;
     },
     async discard(id) {
-      await records.commit({
+      await commitRemoval({
         ...discardsChange([...(await readDiscards()), id]),
         ...(await sheetChange(records, id, null)),
       });
@@ -87,13 +95,13 @@ export function createStickerChanges(records: CheckedRecords, files: FileStore):
         for (const [index, dayKey] of batch.entries()) {
           const page = pages[index] ?? [];
           const placements = withoutDiscards(page);
-          if (placements.length < page.length)
-            await records.commit(pageChange({ dayKey, placements }));
+          if (placements.length === page.length) continue;
+          await commitRemoval(pageChange({ dayKey, placements }));
         }
       });
       await inTurn(async () => {
         const left = (await readDiscards()).filter((id) => !swept.includes(id));
-        await records.commit(discardsChange(left));
+        await commitRemoval(discardsChange(left));
       });
     },
   };
