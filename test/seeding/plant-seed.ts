@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Seed } from './seed';
 
-const BLANK_PAGE = '/blank-for-seeding';
-
 /** Files name their content by its place in `contents`, since many stickers share one image. */
 interface Parcel {
   keyValues: [string, string][];
@@ -41,11 +39,12 @@ function unpack(json: string): Promise<void> {
 }
 
 /** Copies a journal into the storage of a browser in which the app has never run. */
-export async function plantSeed(page: Page, seed: Seed): Promise<void> {
-  await page.route(BLANK_PAGE, (route) =>
+export async function plantSeed(page: Page, seed: Seed, origin = ''): Promise<void> {
+  const blankPage = `${origin}/blank-for-seeding`;
+  await page.route(blankPage, (route) =>
     route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
   );
-  await page.goto(BLANK_PAGE);
+  await page.goto(blankPage);
   await page.evaluate(unpack, JSON.stringify(pack(seed)));
-  await page.unroute(BLANK_PAGE);
+  await page.unroute(blankPage);
 }

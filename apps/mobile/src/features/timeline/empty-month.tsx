@@ -1,22 +1,36 @@
 import { formatDay, monthOf, type DayKey } from '@stickleaf/types';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../shared/controls/app-text';
 import { useToday } from '../../shared/journal/use-journal';
-import { EmptyState } from '../../shared/layout/empty-state';
+import { EmptyState, type EmptyStateProps } from '../../shared/layout/empty-state';
 
-export function EmptyMonth({ day }: { day: DayKey }): ReactNode {
+/** A small phone has less than this between the calendar and the tabs, and gets the words alone. */
+const ROOM_FOR_BADGE = 170;
+
+export function EmptyMonth({ day, room }: { day: DayKey; room: number }): ReactNode {
   const isFuture = monthOf(day) > monthOf(useToday());
   const name = formatDay(day, 'MMMM');
-  return isFuture ? (
-    <EmptyState
-      icon="future"
-      title={`${name} is still to come`}
-      message="Its pages can’t be written yet."
-    />
-  ) : (
-    <EmptyState
-      icon="calendar"
-      title={`Nothing in ${name} yet`}
-      message="Tap a date to open its page."
-    />
+  const notice: EmptyStateProps = isFuture
+    ? {
+        icon: 'future',
+        title: `${name} is still to come`,
+        message: 'Its pages can’t be written yet.',
+      }
+    : {
+        icon: 'calendar',
+        title: `Nothing in ${name} yet`,
+        message: 'Tap a date to open its page.',
+      };
+  return (
+    <View style={[styles.centre, { minHeight: room }]}>
+      {room >= ROOM_FOR_BADGE ? (
+        <EmptyState {...notice} />
+      ) : (
+        <AppText color="quiet" centered>{`${notice.title}.\n${notice.message}`}</AppText>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ centre: { justifyContent: 'center' } });

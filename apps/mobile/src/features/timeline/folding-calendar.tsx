@@ -26,12 +26,11 @@ const FOLDED_FROM = 0.99;
 interface Props {
   weeks: readonly Week<CalendarDay>[];
   position: ListPosition;
-  openDay: DayKey | null;
   onPick(day: DayKey): void;
 }
 
 /** The month, which folds to the week of the list's top row as the list scrolls. */
-export function FoldingCalendar({ weeks, position, openDay, onPick }: Props): ReactNode {
+export function FoldingCalendar({ weeks, position, onPick }: Props): ReactNode {
   const { scrolled, topDay } = position;
   const openHeight = calendarCardHeight(weeks.length);
   const foldDistance = openHeight - calendarCardHeight(1);
@@ -71,11 +70,10 @@ export function FoldingCalendar({ weeks, position, openDay, onPick }: Props): Re
       <Animated.View
         testID="timeline-calendar"
         {...{ onWheel }}
-        style={[surfaces.card, styles.card, shrink]}
+        style={[folded ? surfaces.floating : surfaces.card, styles.card, shrink]}
       >
         <MonthCalendar
           weeks={weeks}
-          openDay={openDay}
           onPick={pickUnlessDragging}
           slide={slide}
           foldedTo={folded ? topWeek : undefined}

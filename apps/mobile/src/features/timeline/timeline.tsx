@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { areAllBlank } from '../../shared/calendar/calendar-day';
 import { intoWeeks } from '../../shared/calendar/month-grid';
 import { useCalendarDays } from '../../shared/calendar/use-calendar-days';
-import { useToday } from '../../shared/journal/use-journal';
 import { useMeasuredSize } from '../../shared/layout/use-measured-size';
 import { useScreenEdges } from '../../shared/layout/use-screen-edges';
 import { DayCard } from './day-card';
@@ -33,7 +32,6 @@ export function Timeline(props: Props): ReactNode {
 }
 
 function SizedTimeline({ day, size, onDayChange, onOpenDay }: Props & { size: Size }): ReactNode {
-  const today = useToday();
   const { aboveTabs } = useScreenEdges();
   const month = useCalendarDays('month', day);
   const weeks = useMemo(() => intoWeeks(month), [month]);
@@ -73,12 +71,7 @@ function SizedTimeline({ day, size, onDayChange, onOpenDay }: Props & { size: Si
   return (
     <>
       <View style={[styles.overList, { left: gutter, right: gutter }]}>
-        <FoldingCalendar
-          weeks={weeks}
-          position={position}
-          openDay={day === today ? null : day}
-          onPick={pickDate}
-        />
+        <FoldingCalendar weeks={weeks} position={position} onPick={pickDate} />
       </View>
       <FlashList
         key={listKey}
@@ -89,8 +82,10 @@ function SizedTimeline({ day, size, onDayChange, onOpenDay }: Props & { size: Si
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingTop: openEdge, paddingHorizontal: gutter }}
         ListEmptyComponent={
-          <View style={{ minHeight: size.height - openEdge, paddingBottom: aboveTabs }}>
-            {areAllBlank(month) && <EmptyMonth day={day} />}
+          <View style={{ paddingBottom: aboveTabs }}>
+            {areAllBlank(month) && (
+              <EmptyMonth day={day} room={size.height - openEdge - aboveTabs} />
+            )}
           </View>
         }
       />

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingLeft: 10,
   },
-  box: { flexGrow: 1, minHeight: 56, marginHorizontal: space.xs, marginBottom: space.xs },
+  box: { flexGrow: 1, minHeight: 56, margin: 6, marginTop: 2 },
   // Out of the flow, so that the cover never changes the box that it was fitted to.
   cover: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   holiday: { marginBottom: 6, fontSize: 12, lineHeight: 14 },
