@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '../../shared/controls/app-text';
 import { Icon, type IconName } from '../../shared/controls/icon';
-import { Tappable } from '../../shared/controls/tappable';
 import { StickerImage } from '../../shared/stickers/sticker-image';
+import { TrayButton } from './tray-button';
 
 /** Half the gap between two cells. */
 export const CELL_MARGIN = 5;
@@ -23,7 +23,7 @@ interface SourceTileProps {
 
 export function SourceTile({ icon, label, side, busy, onPress }: SourceTileProps): ReactNode {
   return (
-    <Tappable
+    <TrayButton
       aria-label={label}
       aria-busy={busy}
       onPress={onPress}
@@ -37,7 +37,7 @@ export function SourceTile({ icon, label, side, busy, onPress }: SourceTileProps
       <AppText variant="strong" color="accent" fitted>
         {label}
       </AppText>
-    </Tappable>
+    </TrayButton>
   );
 }
 
@@ -51,7 +51,7 @@ interface StickerCellProps {
 export function StickerCell({ sticker, side, onPlace, onDelete }: StickerCellProps): ReactNode {
   const day = formatDay(dayOfTimestamp(sticker.createdAt), 'D MMMM YYYY');
   return (
-    <Tappable
+    <TrayButton
       testID="tray-sticker"
       aria-label={`Sticker from ${day}, ${timeOfTimestamp(sticker.createdAt)}`}
       accessibilityHint="Places it on the page"
@@ -62,7 +62,7 @@ export function StickerCell({ sticker, side, onPlace, onDelete }: StickerCellPro
       style={[styles.cell, { height: side }]}
     >
       <StickerImage sticker={sticker} side={side - space.md} />
-    </Tappable>
+    </TrayButton>
   );
 }
 
