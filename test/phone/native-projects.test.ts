@@ -31,9 +31,9 @@ function expo(tool, ...args) {
 }
 
 function autolink(system) {
-  const list = (command) => JSON.parse(expo('autolinking', command, '-p', system, '--json'));
-  const { modules, configuration } = list('resolve');
-  const others = Object.keys(list('react-native-config').dependencies);
+  const list = (command, name) => JSON.parse(expo('autolinking', command, '-p', name, '--json'));
+  const { modules, configuration } = list('resolve', system === 'ios' ? 'apple' : system);
+  const others = Object.keys(list('react-native-config', system).dependencies);
   return { configuration, names: [...modules.map(({ packageName }) => packageName), ...others] };
 }
 
@@ -147,6 +147,10 @@ describe('iOS', () => {
       NSMotionUsageDescription: ours,
       NSPhotoLibraryUsageDescription: ours,
     });
+  });
+
+  test('the image manipulator is built from source, where its patch is', () => {
+    expect(linked.ios.configuration.buildFromSource).toContain('expo-image-manipulator');
   });
 
   test('the privacy manifest is built in, and declares no tracking or collection', () => {

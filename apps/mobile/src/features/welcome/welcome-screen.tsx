@@ -14,11 +14,15 @@ import { WelcomeCollage } from './welcome-collage';
 const ROOMY_FROM_HEIGHT = 660;
 
 const PRIVACY_POINTS = [
-  { icon: 'lock', lead: 'Stays on this phone.', rest: 'No account, no ads, nothing uploaded.' },
+  {
+    icon: 'lock',
+    lead: 'Stays on this phone.',
+    rest: 'No account, no\u00A0ads, nothing uploaded.',
+  },
   {
     icon: 'noBackup',
     lead: 'No backup.',
-    rest: 'Remove the app or change phones, and the journal is gone.',
+    rest: 'Remove the app or change phones, and the journal is\u00A0gone.',
   },
 ] as const;
 

@@ -1,7 +1,7 @@
-import { useRef } from 'react';
 import { showProblem } from '../feedback/feedback';
 import { useJournalState } from '../journal/use-journal';
 import { useServices } from '../services';
+import { useOneAtATime } from '../use-one-at-a-time';
 import { checkOwner } from './check-owner';
 
 interface LockSwitch {
@@ -13,14 +13,10 @@ interface LockSwitch {
 export function useLockSwitch(): LockSwitch {
   const { journal, lock } = useServices();
   const enabled = useJournalState((state) => state.prefs.lockEnabled);
-  const checking = useRef(false);
+  const [runAlone] = useOneAtATime();
 
-  async function setEnabled(next: boolean): Promise<void> {
-    if (checking.current) return;
-    checking.current = true;
+  async function checkAndSet(next: boolean): Promise<void> {
     const check = await checkOwner(lock, next ? 'Turn on the lock' : 'Turn off the lock');
-    checking.current = false;
-
     if (check === 'noPasscode' && next) {
       showProblem(
         'Set a passcode first',
@@ -31,5 +27,5 @@ export function useLockSwitch(): LockSwitch {
     }
   }
 
-  return { enabled, setEnabled };
+  return { enabled, setEnabled: (next) => runAlone(() => checkAndSet(next)) };
 }

@@ -1,0 +1,114 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { createPhone, launch } from './support/launch';
+import { press, setAppState, settle, setUpScreenTests, type } from './support/user';
+
+setUpScreenTests();
+
+const placements = () => screen.queryAllByTestId('placement');
+
+async function pickPhoto() {
+  await press('Add sticker');
+  await press('Library');
+}
+
+async function addNote(text) {
+  await press('Add text');
+  await type('Sticker text', text);
+  await press('Done');
+}
+
+test.each([
+  ['/', 'Sunday'],
+  ['/day/2027-06-30', 'Wednesday'],
+  ['/day/2027-02-30', 'Sunday'],
+  ['/no/such/page', 'Sunday'],
+  ['/week/2027-06-09', /7.*13 Jun/],
+  ['/month/2027-05-01', /May/],
+  ['/timeline/2027-04-01', /April/],
+  ['/settings', 'Settings'],
+  ['/settings/region', 'Holiday region'],
+  ['/settings/about', 'About'],
+])('a link to %s opens %s', async (route, name) => {
+  await launch(await createPhone(), route);
+  expect(screen.getAllByRole('heading')[0]).toHaveTextContent(name);
+});
+
+test('a sticker and a note show in every view, in search, and after a relaunch', async () => {
+  const phone = await createPhone();
+  await launch(phone);
+  await pickPhoto();
+  phone.photoLibrary.discardCopies.mockClear();
+  await press('Use sticker');
+  expect(phone.photoLibrary.discardCopies).toHaveBeenCalled();
+  expect(phone.scratchFiles.contents.size).toBe(0);
+  await addNote('Café by the sea');
+
+  screen.unmount();
+  await launch(phone);
+  expect(placements()).toHaveLength(2);
+  expect(screen.getByText('Independence Day')).toBeOnTheScreen();
+
+  await press('Week', 'tab');
+  expect(screen.getByTestId('week-cell-2027-07-04')).toHaveAccessibleName(/2 items/);
+  await press('Month', 'tab');
+  expect(screen.getAllByTestId('pile-sticker')).toHaveLength(1);
+  await press('Timeline', 'tab');
+  expect(within(screen.getByTestId('timeline-row-2027-07-04')).getAllByText('08:00')).toHaveLength(
+    2,
+  );
+  await press('Search');
+  await type('Search notes', 'cafe');
+  await press(/Café by the sea/);
+  expect(placements()).toHaveLength(2);
+});
+
+test.each(['none', 'unsupported'])('a cutout that is %s leaves the whole photo', async (cutout) => {
+  await launch(await createPhone({ cutout }));
+  await pickPhoto();
+  expect(screen.queryByRole('button', { name: 'Use sticker' })).toBeNull();
+  await press('Use whole photo');
+  expect(placements()).toHaveLength(1);
+});
+
+test('deleting a sticker in the tray takes it off the page', async () => {
+  await launch(await createPhone());
+  await pickPhoto();
+  await press('Use sticker');
+  await press('Add sticker');
+  fireEvent(screen.getByTestId('tray-sticker'), 'longPress');
+  await settle();
+  await press('Delete');
+  expect(
+    screen.queryByTestId(/tray-sticker|placement/, { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
+test('deleting everything leaves today’s empty page', async () => {
+  await launch(await createPhone());
+  await addNote('Soon gone');
+  await press('Settings');
+  await press(/Delete all journal data/);
+  await type('Type DELETE to confirm', 'delete');
+  await press(/^Delete/);
+  expect(screen.getByTestId('day-title')).toHaveTextContent(/Sunday/);
+  expect(placements()).toHaveLength(0);
+});
+
+test('today moves on when the app resumes after midnight', async () => {
+  await launch(await createPhone());
+  await setAppState('background');
+  jest.setSystemTime(new Date('2027-07-05T12:00:00Z'));
+  await setAppState('active');
+  expect(screen.getByTestId('day-title')).toHaveTextContent(/Monday/);
+});
+
+if (Platform.OS === 'android') {
+  test('the back button closes the text editor', async () => {
+    await launch(await createPhone());
+    await press('Add text');
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await settle();
+    expect(screen.queryByLabelText('Sticker text')).toBeNull();
+  });
+}

@@ -1,0 +1,106 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
+import { CameraView } from 'expo-camera';
+import { Image } from 'expo-image';
+import { AppState } from 'react-native';
+import { createPhone, launch } from './support/launch';
+import { press, settle, setUpScreenTests } from './support/user';
+
+setUpScreenTests();
+
+const permission = { granted: true };
+
+async function openCamera(granted) {
+  permission.granted = granted;
+  Object.assign(requireNativeModule('ExpoCamera'), {
+    getCameraPermissionsAsync: async () => ({ ...permission }),
+    requestCameraPermissionsAsync: async () => ({ ...permission }),
+  });
+  const phone = await createPhone();
+  phone.photoLibrary.openCameraSettings = jest.fn();
+  await launch(phone);
+  await press('Add sticker');
+  await press('Camera');
+  return phone;
+}
+
+async function moveAppTo(state) {
+  AppState.currentState = state;
+  for (const [event, listener] of [...AppState.addEventListener.mock.calls]) {
+    if (event === 'change') act(() => void listener(state));
+  }
+  await settle();
+}
+
+test('a launch clears old copies first, then resumes an interrupted pick', async () => {
+  const phone = await createPhone();
+  const { discardCopies, takePendingPick } = phone.photoLibrary;
+  let finishClearing;
+  discardCopies.mockReturnValueOnce(new Promise((resolve) => (finishClearing = resolve)));
+  takePendingPick.mockResolvedValueOnce({ uri: 'file:///pending.jpg', source: 'library' });
+  const track = jest.spyOn(phone.analytics, 'track');
+
+  await launch(phone);
+  expect(takePendingPick).not.toHaveBeenCalled();
+  finishClearing();
+  await settle();
+  expect(discardCopies).toHaveBeenCalledTimes(1);
+  await press('Use sticker');
+  expect(screen.getByTestId('placement')).toBeOnTheScreen();
+  expect(discardCopies).toHaveBeenCalledTimes(2);
+  expect(track).toHaveBeenCalledWith('stickerMade', 1);
+});
+
+test('a screen reader can delete a sticker, which also empties the image caches', async () => {
+  const caches = ['clearMemoryCache', 'clearDiskCache'].map((name) =>
+    jest.spyOn(Image, name).mockResolvedValue(true),
+  );
+  const phone = await createPhone();
+  const warmUp = jest.spyOn(phone.cutout, 'warmUp');
+  await launch(phone);
+  expect(warmUp).not.toHaveBeenCalled();
+  await press('Add sticker');
+  expect(warmUp).toHaveBeenCalled();
+  for (const name of ['Library', 'Use sticker', 'Add sticker']) await press(name);
+
+  const action = { nativeEvent: { actionName: 'delete' } };
+  fireEvent(screen.getByTestId('tray-sticker'), 'accessibilityAction', action);
+  await settle();
+  await press('Delete');
+  expect(screen.getByText('Make your first sticker')).toBeOnTheScreen();
+  for (const clear of caches) expect(clear).toHaveBeenCalled();
+});
+
+test('the camera starts once the user comes back from allowing it in Settings', async () => {
+  const phone = await openCamera(false);
+  await press('Open Settings');
+  expect(phone.photoLibrary.openCameraSettings).toHaveBeenCalled();
+  await moveAppTo('background');
+  permission.granted = true;
+  await moveAppTo('active');
+
+  await press('Flash off');
+  await press('Flip to the front camera');
+  expect(screen.UNSAFE_getByType(CameraView).props).toMatchObject({
+    flash: 'auto',
+    facing: 'front',
+  });
+});
+
+test('a camera that doesn’t start or doesn’t capture says so, and can be tried again', async () => {
+  jest
+    .spyOn(CameraView.prototype, 'takePictureAsync')
+    .mockRejectedValueOnce(new Error('No space left'))
+    .mockResolvedValueOnce({ uri: 'file:///taken.jpg' });
+  const phone = await openCamera(true);
+
+  fireEvent(screen.UNSAFE_getByType(CameraView), 'mountError');
+  expect(screen.getByText('No camera is available')).toBeOnTheScreen();
+  await press('Try again');
+  fireEvent(screen.UNSAFE_getByType(CameraView), 'cameraReady');
+  await press('Take photo');
+  expect(screen.getByText('The photo wasn’t taken')).toBeOnTheScreen();
+
+  for (const name of ['OK', 'Take photo', 'Use sticker']) await press(name);
+  expect(await phone.store.readStickerMonth('2027-07')).toMatchObject([{ source: 'camera' }]);
+});
