@@ -17,6 +17,13 @@ const NAKED_EYE = { altitude: 7, elongation: 9 };
 
 /** Where date-holidays is wrong or short, by region. docs/holidays.md says how they were found. */
 export const CORRECTIONS: Partial<Record<string, Correction>> = {
+  AU: {
+    // Kept on this day everywhere but Queensland and Western Australia.
+    add: [
+      ['2nd monday in June prior to 2023', 'Queen’s Birthday'],
+      ['2nd monday in June since 2023', 'King’s Birthday'],
+    ],
+  },
   BD: {
     // The library ties fixed dates to the Bengali calendar, and lunar ones to fixed dates.
     drop: [

@@ -26,11 +26,11 @@ export async function startUp(services: Services): Promise<AppServices | 'newerF
   // On a full phone the journal still opens, and the next change of prefs stores these too.
   if (!opened.prefs) await services.store.savePrefs(prefs).catch(() => undefined);
 
+  const journal = createJournal(services, prefs);
   const analytics = onlyWhenAllowed(
     services.analytics,
-    (): boolean => journal.state.getState().prefs.analyticsEnabled,
+    () => journal.state.getState().prefs.analyticsEnabled,
   );
-  const journal = createJournal({ ...services, analytics }, prefs);
   analytics.track('appOpened', 1);
 
   const holidays = createHolidayCalendar(services);

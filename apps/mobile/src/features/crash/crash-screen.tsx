@@ -4,18 +4,16 @@ import { useEffect, type ReactNode } from 'react';
 import { MessageScreen } from '../../shared/layout/message-screen';
 import { useServices } from '../../shared/services';
 
+// This builds the screens anew. The boundary's own `retry` would first redraw the one that threw.
+const backToToday = (): void => router.replace('/');
+
 /** Takes the place of a screen that threw. It shows no error text, which could quote the journal. */
-export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ error }: ErrorBoundaryProps): ReactNode {
   const { analytics } = useServices();
 
   useEffect(() => {
     void analytics.trackError(errorNameOf(error));
   }, [analytics, error]);
-
-  function backToToday(): void {
-    router.replace('/');
-    void retry();
-  }
 
   return (
     <MessageScreen

@@ -16,19 +16,17 @@ export const SearchResult = memo(function SearchResult({
   entry: SearchEntry;
 }): ReactNode {
   const { day, holiday, note } = entry;
-  const label = [note?.text, holiday, formatDay(day, 'dddd D MMMM YYYY')]
-    .filter(Boolean)
-    .join(', ');
+  const date = formatDay(day, 'ddd D MMMM YYYY');
   return (
     <Tappable
       testID="search-result"
-      aria-label={label}
+      aria-label={[date, holiday, note?.text].filter(Boolean).join(', ')}
       onPress={() => returnToDay(day)}
       style={[surfaces.card, styles.card]}
     >
       <View style={styles.lines}>
         <AppText variant="label" color="quiet">
-          {formatDay(day, 'ddd D MMM YYYY')}
+          {date}
         </AppText>
         {holiday !== '' && (
           <AppText variant={note ? 'smallStrong' : 'strong'} color="holiday">

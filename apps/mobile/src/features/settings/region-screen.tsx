@@ -42,7 +42,11 @@ export function RegionScreen(): ReactNode {
           </GroupSlice>
         )}
         ListEmptyComponent={
-          <EmptyState icon="region" title="No such region" message="Try its name in English." />
+          <EmptyState
+            icon="region"
+            title="No region found"
+            message="Try its name in English. Some regions have no holiday list."
+          />
         }
       />
     </SubScreen>

@@ -13,10 +13,7 @@ export interface RowText {
   value?: string;
 }
 
-interface Props
-  extends
-    RowText,
-    Pick<TappableProps, 'onPress' | 'role' | 'aria-checked' | 'aria-label' | 'accessibilityHint'> {
+interface Props extends RowText, Pick<TappableProps, 'onPress' | 'role' | 'aria-checked'> {
   color?: 'text' | 'accent' | 'destructive';
   trailing?: ReactNode;
 }

@@ -26,8 +26,6 @@ export function SwitchRow({ on, onChange, ...text }: Props): ReactNode {
       {...text}
       role="switch"
       aria-checked={on}
-      aria-label={text.label}
-      accessibilityHint={text.hint}
       onPress={() => onChange(!on)}
       trailing={
         <Animated.View style={[styles.track, tint]}>
