@@ -2,7 +2,7 @@ import { duration } from '@stickleaf/tokens';
 import { useLayoutEffect } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clamp } from './touch/geometry.worklet';
+import { clamp } from '../../shared/stickers/plane.worklet';
 
 const SLIDE = { duration: duration.slow, easing: Easing.bezier(0.2, 0.7, 0.3, 1) };
 /** A browser follows a mouse drag with a click on whatever the drag began on. */

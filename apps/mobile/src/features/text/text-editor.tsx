@@ -1,12 +1,13 @@
 import { colors, inks, space } from '@stickleaf/tokens';
 import type { Note } from '@stickleaf/types';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../shared/controls/button';
 import { askToConfirm } from '../../shared/feedback/feedback';
 import { Overlay } from '../../shared/layout/overlay';
 import { Screen } from '../../shared/layout/screen';
 import { useMeasuredSize } from '../../shared/layout/use-measured-size';
+import { useOneAtATime } from '../../shared/use-one-at-a-time';
 import { FontPicker } from './font-picker';
 import { InkPicker } from './ink-picker';
 import { NoteField } from './note-field';
@@ -28,16 +29,13 @@ export function TextEditor({ initial = BLANK_NOTE, onDone, onCancel }: Props): R
   const [fontId, setFontId] = useState(initial.fontId);
   const [colorHex, setColorHex] = useState(initial.colorHex);
   const [room, onLayout] = useMeasuredSize();
-  const saving = useRef(false);
+  const [runAlone] = useOneAtATime();
   const note = { text, fontId, colorHex };
   const cramped = room !== null && room.height < ROOMY_FROM_HEIGHT;
 
-  async function finish(): Promise<void> {
-    if (saving.current) return;
-    if (!text.trim() && initial === BLANK_NOTE) return onCancel();
-    saving.current = true;
-    await onDone(note);
-    saving.current = false;
+  function finish(): void {
+    if (!text.trim() && initial === BLANK_NOTE) onCancel();
+    else void runAlone(() => onDone(note));
   }
 
   async function cancel(): Promise<void> {

@@ -1,7 +1,8 @@
 'worklet';
 
 import type { Point, Size } from '@stickleaf/types';
-import { clampToArea, distance, toArtwork, toPage } from './geometry.worklet';
+import { distance } from '../../../shared/stickers/plane.worklet';
+import { clampToArea, toArtwork, toPage } from './geometry.worklet';
 import type { Area, PosedShape, Stage } from './stage';
 
 const FRAME_PADDING = 6;

@@ -1,8 +1,9 @@
 'worklet';
 
 import type { Point } from '@stickleaf/types';
+import { distance, nearestInShape, thicknessOf } from '../../../shared/stickers/plane.worklet';
 import { isInFrame } from './frame.worklet';
-import { distance, nearestInShape, thicknessOf, toArtwork } from './geometry.worklet';
+import { toArtwork } from './geometry.worklet';
 import type { PosedShape, Stage } from './stage';
 
 /** By the item's real shape, widened where that is too small or thin for a finger. */

@@ -2,16 +2,13 @@
 
 import type { Point, Pose } from '@stickleaf/types';
 import {
-  centreOnPage,
   clamp,
-  clampToArea,
   difference,
   distance,
   nearestInShape,
-  toArtwork,
-  toPage,
   turnAndScale,
-} from './geometry.worklet';
+} from '../../../shared/stickers/plane.worklet';
+import { centreOnPage, clampToArea, toArtwork, toPage } from './geometry.worklet';
 import type { Area, PosedShape, Stage } from './stage';
 
 type Span = readonly [Point, Point];

@@ -1,8 +1,8 @@
 'worklet';
 
 import type { Point, Pose } from '@stickleaf/types';
+import { difference, distance } from '../../../shared/stickers/plane.worklet';
 import { handlePoint } from './frame.worklet';
-import { difference, distance } from './geometry.worklet';
 import { itemToDrag } from './hit-test.worklet';
 import { followHandle, followPinch, midpointOf, movedBy } from './poses.worklet';
 import type { Area, PosedShape, Stage } from './stage';
