@@ -29,7 +29,7 @@ test('Week marks holidays and today, fits the longest note, and steps by weeks',
   await expect(page.getByText('Nothing this week yet')).toBeVisible();
 
   await diary.press('Today');
-  await expect(cells.nth(5)).toHaveAccessibleName('Saturday 17 July 2027, today, 1 item');
+  await expect(cells.nth(5)).toHaveAccessibleName('17 Sat, today, 1 item');
   await diary.press('Next week');
   await expect(page.getByText('This week is still to come')).toBeVisible();
 });
@@ -48,5 +48,5 @@ test('a cell opens its day, and its cover follows the top layer at once', async 
   await diary.press('Send back');
   await diary.openView('Week');
   await expect(tuesday.getByRole('img', { name: 'on top' })).toBeVisible();
-  await expect(tuesday).toHaveAccessibleName('Tuesday 13 July 2027, 3 items');
+  await expect(tuesday).toHaveAccessibleName('13 Tue, 3 items: on top');
 });

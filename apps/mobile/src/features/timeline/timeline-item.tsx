@@ -1,6 +1,6 @@
 import { space } from '@stickleaf/tokens';
 import { timeOfTimestamp, type Placement } from '@stickleaf/types';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../shared/controls/app-text';
 import { useJournalState } from '../../shared/journal/use-journal';
@@ -13,7 +13,7 @@ const WIDEST_PHOTO = 100;
 const NOTE_SIZE = 18;
 
 /** One sticker or note, beside the time at which it was added. */
-export function TimelineItem({ item }: { item: Placement }): ReactNode {
+export const TimelineItem = memo(function TimelineItem({ item }: { item: Placement }): ReactNode {
   const addedOn = addedOnLabel(item);
   return (
     <View style={styles.line}>
@@ -36,7 +36,7 @@ export function TimelineItem({ item }: { item: Placement }): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 function Photo({ stickerId }: { stickerId: string }): ReactNode {
   const sticker = useJournalState((state) => state.stickers[stickerId]);

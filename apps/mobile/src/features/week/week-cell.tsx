@@ -8,6 +8,9 @@ import { Tappable } from '../../shared/controls/tappable';
 import { useMeasuredSize } from '../../shared/layout/use-measured-size';
 import { PageCover } from '../../shared/stickers/page-cover';
 
+/** In a narrower cell, "Independence" in bold would break in the middle. */
+const WIDTH_FOR_BOLD = 80;
+
 interface Props extends CalendarDay {
   onOpen(day: DayKey): void;
 }
@@ -17,10 +20,11 @@ export const WeekCell = memo(function WeekCell({ onOpen, ...date }: Props): Reac
   const { day, page, holiday, isToday } = date;
   const [box, measureBox] = useMeasuredSize();
   const written = hasContent(date);
+  const coverText = page?.at(-1)?.text;
   return (
     <Tappable
       testID={`week-cell-${day}`}
-      aria-label={describeDay(date)}
+      aria-label={describeDay(date, 'D ddd') + (coverText ? `: ${coverText}` : '')}
       onPress={() => onOpen(day)}
       style={[styles.cell, written && styles.written, isToday && styles.today]}
     >
@@ -32,17 +36,17 @@ export const WeekCell = memo(function WeekCell({ onOpen, ...date }: Props): Reac
           {formatDay(day, 'ddd')}
         </AppText>
       </View>
-      <View onLayout={measureBox} style={styles.box}>
+      <View onLayout={measureBox} style={[styles.box, written && styles.filledBox]}>
         <View style={styles.cover}>
           {written && page && box && <PageCover page={page} box={box} />}
         </View>
       </View>
       {holiday !== undefined && (
         <AppText
-          variant="smallStrong"
+          variant={box && box.width < WIDTH_FOR_BOLD ? 'small' : 'smallStrong'}
           color="holiday"
           centered
-          numberOfLines={2}
+          numberOfLines={written ? 2 : 4}
           style={styles.holiday}
         >
           {holiday}
@@ -53,7 +57,14 @@ export const WeekCell = memo(function WeekCell({ onOpen, ...date }: Props): Reac
 });
 
 const styles = StyleSheet.create({
-  cell: { ...leafCorners, flex: 1, padding: 1, borderWidth: 1, borderColor: colors.hairline },
+  cell: {
+    ...leafCorners,
+    flex: 1,
+    minHeight: 104,
+    padding: 1,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+  },
   written: { backgroundColor: colors.sunk },
   today: { padding: 0, borderWidth: 2, borderColor: colors.accent },
   date: {
@@ -64,8 +75,9 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingLeft: 10,
   },
-  box: { flexGrow: 1, minHeight: 56, margin: 6, marginTop: 2 },
+  box: { flexGrow: 1, minHeight: 1, margin: 6, marginTop: 2 },
+  filledBox: { minHeight: 56 },
   // Out of the flow, so that the cover never changes the box that it was fitted to.
   cover: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  holiday: { marginBottom: 6, fontSize: 12, lineHeight: 14 },
+  holiday: { marginBottom: 6, fontSize: 12, lineHeight: 14, letterSpacing: -0.1 },
 });

@@ -20,11 +20,9 @@ export function areAllBlank(days: readonly CalendarDay[]): boolean {
   return days.every(({ page }) => page?.length === 0);
 }
 
-/** A day's marks in words, for screen readers. */
-export function describeDay({ day, page, holiday, isToday }: CalendarDay): string {
+/** A date, in a dayjs format, and its marks in words, for screen readers. */
+export function describeDay({ day, page, holiday, isToday }: CalendarDay, format: string): string {
   const count = page?.length ?? 0;
   const items = count > 0 && `${count} ${count === 1 ? 'item' : 'items'}`;
-  return [formatDay(day, 'dddd D MMMM YYYY'), isToday && 'today', holiday, items]
-    .filter(Boolean)
-    .join(', ');
+  return [formatDay(day, format), holiday, isToday && 'today', items].filter(Boolean).join(', ');
 }

@@ -22,7 +22,7 @@ export const DateCell = memo(function DateCell({ isOpen, onPick, ...date }: Prop
   const color = numeralColor(date, isOpen);
   return (
     <Tappable
-      aria-label={describeDay(date) + (isOpen ? ', open' : '')}
+      aria-label={describeDay(date, 'dddd D MMMM YYYY') + (isOpen ? ', open' : '')}
       onPress={() => onPick(date.day)}
       style={styles.cell}
     >
