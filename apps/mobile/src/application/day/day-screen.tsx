@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PagePager } from '../../features/page/page-pager';
 import { PageTools } from '../../features/page/page-tools';
 import { Covered } from '../../shared/layout/covered';
+import { surfaces } from '../../shared/layout/surfaces';
 import { useMeasuredSize } from '../../shared/layout/use-measured-size';
 import { useBackButton } from '../../shared/navigation/use-back-button';
 import { usePendingPick } from '../sticker-flow/use-pending-pick';
@@ -29,7 +30,7 @@ export function DayScreen(): ReactNode {
   }
 
   return (
-    <View onLayout={onLayout} style={styles.screen}>
+    <View onLayout={onLayout} style={[styles.screen, surfaces.clipped]}>
       <Covered when={task !== null}>
         {size && (
           <PagePager
@@ -55,4 +56,4 @@ export function DayScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,7 +1,7 @@
 import { space, touchTarget } from '@stickleaf/tokens';
 import { formatDay, type DayKey } from '@stickleaf/types';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { AppText } from '../../shared/controls/app-text';
 import { Icon } from '../../shared/controls/icon';
 import { Tappable } from '../../shared/controls/tappable';
@@ -22,7 +22,12 @@ export function PageHeading({ day, open, onPressDate }: Props): ReactNode {
   const holiday = useHolidays(useMemo(() => [day], [day]))[day];
   return (
     <>
-      <View testID={open ? 'day-title' : undefined}>
+      <Pressable
+        testID={open ? 'day-title' : undefined}
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPressDate}
+      >
         <ViewHeading
           label={relativeDay(day, today)}
           title={formatDay(day, 'dddd')}
@@ -34,7 +39,7 @@ export function PageHeading({ day, open, onPressDate }: Props): ReactNode {
           </AppText>
           <Icon name="expand" size={18} color="quiet" />
         </Tappable>
-      </View>
+      </Pressable>
       {holiday && (
         <AppText
           testID={open ? 'day-holiday' : undefined}

@@ -4,6 +4,7 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useToday } from '../../shared/journal/use-journal';
+import { surfaces } from '../../shared/layout/surfaces';
 import { useScreenEdges } from '../../shared/layout/use-screen-edges';
 import { useServices } from '../../shared/services';
 import { UNITS_PER_PAGE } from '../../shared/stickers/artwork';
@@ -107,14 +108,14 @@ export function PagePager(props: Props): ReactNode {
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.pages}>
+        <View collapsable={false} style={[StyleSheet.absoluteFill, surfaces.clipped]}>
           {scenes.map((each, sheet) => (
             <PageSheet
               key={sheet}
               scene={each}
               open={each === scene}
               stage={stage}
-              scroll={scroll}
+              position={scroll.position}
               onPressDate={onPressDate}
               onDayChange={onDayChange}
             >
@@ -133,7 +134,3 @@ export function PagePager(props: Props): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pages: { position: 'absolute', inset: 0, overflow: 'hidden' },
-});

@@ -2,22 +2,25 @@ import { colors } from '@stickleaf/tokens';
 import type { DayKey } from '@stickleaf/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useToday } from '../../shared/journal/use-journal';
 import { Covered } from '../../shared/layout/covered';
 import { Screen } from '../../shared/layout/screen';
+import { surfaces } from '../../shared/layout/surfaces';
 import { OnThisDayTab } from './on-this-day-tab';
 import { PageCanvas } from './page-canvas';
 import { PageHeading } from './page-heading';
 import type { Stage } from './touch/stage';
-import type { PageScroll } from './use-page-scroll';
 import type { Scene } from './use-scene';
+
+const STILL_WITHIN = 5;
 
 interface Props {
   scene: Scene;
   open: boolean;
   stage: Stage;
-  scroll: PageScroll;
+  /** The page number at the screen's left edge. */
+  position: SharedValue<number>;
   onPressDate(): void;
   onDayChange(day: DayKey): void;
   /** Lies over the canvas. */
@@ -26,26 +29,23 @@ interface Props {
 
 /** One sheet of paper, with everything that slides when the page turns. */
 export function PageSheet(props: Props): ReactNode {
-  const { scene, open, stage, scroll, onPressDate, onDayChange, children } = props;
+  const { scene, open, stage, position, onPressDate, onDayChange, children } = props;
   const { pageNumber, day, drawn, held } = scene;
-  const { position, wasJustDragged } = scroll;
   const { width } = stage;
   const today = useToday();
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: (pageNumber - position.get()) * width }],
   }));
+  // A browser follows a mouse swipe with a click on whatever the swipe began on.
+  const isStill = (): boolean => Math.abs(pageNumber - position.get()) * width < STILL_WITHIN;
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, slide]}>
       <Covered when={!open}>
-        <Screen dotted style={styles.paper}>
-          <PageHeading
-            day={day}
-            open={open}
-            onPressDate={() => wasJustDragged() || onPressDate()}
-          />
+        <Screen dotted style={surfaces.clipped}>
+          <PageHeading day={day} open={open} onPressDate={() => isStill() && onPressDate()} />
           {day === today && (
-            <OnThisDayTab today={today} onOpen={(past) => wasJustDragged() || onDayChange(past)} />
+            <OnThisDayTab today={today} onOpen={(past) => isStill() && onDayChange(past)} />
           )}
           <PageCanvas drawn={drawn} held={held} stage={stage} />
           {children}
@@ -57,7 +57,6 @@ export function PageSheet(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  paper: { overflow: 'hidden' },
   edges: {
     position: 'absolute',
     inset: 0,

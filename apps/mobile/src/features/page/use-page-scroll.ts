@@ -5,8 +5,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { clamp } from '../../shared/stickers/plane.worklet';
 
 const SLIDE = { duration: duration.slow, easing: Easing.bezier(0.2, 0.7, 0.3, 1) };
-/** A browser follows a mouse drag with a click on whatever the drag began on. */
-const CLICK_AFTER_DRAG_MS = 100;
 
 export interface PageScroll {
   /** The page number at the screen's left edge; fractional during a turn. */
@@ -15,14 +13,12 @@ export interface PageScroll {
   isLeaving(): boolean;
   dragBy(pageWidths: number): void;
   release(direction: number): void;
-  wasJustDragged(): boolean;
 }
 
 /** Slides the pages under a finger, and to whichever page is opened. Its functions are worklets. */
 export function usePageScroll(openNumber: number, onTurn: (to: number) => void): PageScroll {
   const position = useSharedValue(openNumber);
   const resting = useSharedValue(openNumber);
-  const releasedAt = useSharedValue(0);
 
   useLayoutEffect(() => {
     const jump = Math.abs(resting.get() - openNumber);
@@ -45,13 +41,8 @@ export function usePageScroll(openNumber: number, onTurn: (to: number) => void):
       'worklet';
       const target = resting.get() + direction;
       resting.set(target);
-      releasedAt.set(Date.now());
       position.set(withTiming(target, SLIDE));
       if (direction !== 0) scheduleOnRN(onTurn, target);
-    },
-    wasJustDragged: () => {
-      'worklet';
-      return Math.abs(Date.now() - releasedAt.get()) < CLICK_AFTER_DRAG_MS;
     },
   };
 }

@@ -55,7 +55,9 @@ export function NoteImage({ note, box: { width, height }, rewrap }: Props): Reac
 
   return (
     <View role="img" aria-label={text} style={[styles.box, { width, height }]}>
-      {rendered && <Image source={rendered.uri} alt="" cachePolicy="none" style={rendered.size} />}
+      <View aria-hidden>
+        {rendered && <Image source={rendered.uri} cachePolicy="none" style={rendered.size} />}
+      </View>
     </View>
   );
 }

@@ -36,7 +36,8 @@ export function buildParagraph(note: Note, typefaces: Typefaces, paint?: SkPaint
     halfLeading: true,
   };
   const paragraph = builder.pushStyle(style, paint).addText(note.text).build();
-  builder.dispose();
+  // Despite its type, a phone's builder has no `dispose`.
+  builder.dispose?.();
   paragraph.layout(WIDEST_LINE);
   return paragraph;
 }

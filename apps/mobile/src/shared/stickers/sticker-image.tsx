@@ -27,7 +27,7 @@ export function StickerImage({ sticker, side, shadow = true }: Props): ReactNode
   if (uri === undefined) return <View style={size} />;
   if (uri === null || uri === brokenUri) return <MissingImage size={size} />;
   // expo-image would otherwise keep its own copy of the sticker on disk.
-  const image = { source: uri, recyclingKey: uri, cachePolicy: 'memory', alt: '' } as const;
+  const image = { source: uri, recyclingKey: uri, cachePolicy: 'memory' } as const;
   return (
     <View aria-hidden style={[styles.inert, size]}>
       {shadow && <Image {...image} tintColor={colors.text} style={styles.shadow} />}
