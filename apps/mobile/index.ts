@@ -16,7 +16,7 @@ void preventAutoHideAsync();
 
 const services = createServices({
   keyValues: AsyncStorage,
-  files: createPhoneFiles('document', 'journal'),
+  files: createPhoneFiles('document', 'stickleaf'),
   scratchFiles: createPhoneFiles('cache', 'scratch'),
   photoLibrary: phonePhotoLibrary,
   photoScaler: phonePhotoScaler,

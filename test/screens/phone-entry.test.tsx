@@ -19,6 +19,8 @@ test('the phone entry starts on today’s page, which outlives a wiped record st
   await settle();
   expect(hide).toHaveBeenCalled();
 
+  expect(screen.getByText('Stays on this phone.')).toBeOnTheScreen();
+  expect(screen.getByText('No backup.')).toBeOnTheScreen();
   await press('Start');
   expect(screen.getByTestId('day-title')).toHaveTextContent(/Sunday.*4 July 2027/);
   await press('Add text');

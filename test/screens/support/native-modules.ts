@@ -11,6 +11,12 @@ jest.mock('expo-constants', () => {
   const expoConfig = jest.requireActual('../../../apps/mobile/app.json').expo;
   return { ...constants, __esModule: true, default: { executionEnvironment: 'bare', expoConfig } };
 });
+jest.mock('expo-file-system/legacy', () => ({
+  async readDirectoryAsync(uri) {
+    const { Directory } = jest.requireActual('expo-file-system');
+    return new Directory(uri).list().map(({ name }) => name);
+  },
+}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock(
   'react-native-safe-area-context',
@@ -40,6 +46,10 @@ View.prototype.componentDidMount = function () {
 // Every asset has the same handle under Jest, so one real font serves for all six.
 const font = readFileSync(require.resolve('@expo-google-fonts/caveat/700Bold/Caveat_700Bold.ttf'));
 Skia.Data.fromURI = async () => Skia.Data.fromBytes(new Uint8Array(font));
+
+// These tests draw with Skia's browser build. On a phone this one object has no `dispose`.
+Object.getPrototypeOf(Skia.ParagraphBuilder.Make({}, Skia.TypefaceFontProvider.Make())).dispose =
+  undefined;
 
 // The first test of a file also compiles the app.
 jest.setTimeout(300_000);

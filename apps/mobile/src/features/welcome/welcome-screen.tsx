@@ -54,12 +54,13 @@ export function WelcomeScreen(): ReactNode {
             </View>
           ))}
         </View>
+        {/* It scrolls with the rest, so that large text can't hide the warning above it. */}
+        <Button
+          label="Start"
+          onPress={() => void journal.setPrefs({ welcomeSeen: true })}
+          style={styles.start}
+        />
       </ScrollView>
-      <Button
-        label="Start"
-        onPress={() => void journal.setPrefs({ welcomeSeen: true })}
-        style={styles.start}
-      />
     </Screen>
   );
 }
@@ -79,5 +80,5 @@ const styles = StyleSheet.create({
   roomyPoints: { gap: space.lg, paddingVertical: space.xl },
   point: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   lead: { fontFamily: fontFamilies.strong },
-  start: { marginTop: space.sm, marginHorizontal: space.lg },
+  start: { marginTop: space.sm },
 });

@@ -1,5 +1,6 @@
 import type { FileStore } from '@stickleaf/types';
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { excludeFromBackup } from '../../../modules/backup-exclusion';
 
 const IF_MISSING = { intermediates: true, idempotent: true };
@@ -43,7 +44,11 @@ export function createPhoneFiles(place: 'document' | 'cache', name: string): Fil
       await source.move(target);
     },
     remove: async (path) => entryAt(path)?.delete(),
-    list: async (folder) => (ifThere(folderAt(folder))?.list() ?? []).map((entry) => entry.name),
+    async list(path) {
+      const folder = folderAt(path);
+      // `Directory.list` would block this thread while it makes an object for each of thousands.
+      return folder.exists ? readDirectoryAsync(folder.uri) : [];
+    },
     // It can be null on iOS, despite its type.
     freeBytes: async () => Paths.availableDiskSpace ?? null,
     uri: async (path) => ifThere(fileAt(path))?.uri ?? null,
