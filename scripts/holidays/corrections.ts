@@ -15,6 +15,13 @@ export interface Correction {
 
 const NAKED_EYE = { altitude: 7, elongation: 9 };
 
+const STRAITS_FESTIVALS: Correction = {
+  add: [
+    ['chinese 04-0-15 since 2027', 'Vesak Day'],
+    [hinduFestival('deepavali', 2031), 'Deepavali'],
+  ],
+};
+
 /** Where date-holidays is wrong or short, by region. docs/holidays.md says how they were found. */
 export const CORRECTIONS: Partial<Record<string, Correction>> = {
   AU: {
@@ -182,4 +189,22 @@ export const CORRECTIONS: Partial<Record<string, Correction>> = {
   VN: {
     earnsDayInLieu: ({ name }) => !name.startsWith('Vietnamese New Year'),
   },
+
+  // The library lists these year by year, and its lists run out.
+  FJ: { add: [[hinduFestival('diwali', 2026), 'Diwali']] },
+  GY: {
+    add: [
+      [hinduFestival('holi', 2025), 'Phagwah'],
+      [hinduFestival('diwali', 2025), 'Deepavali'],
+    ],
+  },
+  MY: STRAITS_FESTIVALS,
+  SG: STRAITS_FESTIVALS,
+  SR: {
+    add: [
+      [hinduFestival('holi', 2031), 'Holi Phagwa'],
+      [hinduFestival('diwali', 2031), 'Deepavali'],
+    ],
+  },
+  TT: { add: [[hinduFestival('diwali', 2031), 'Deepavali']] },
 };

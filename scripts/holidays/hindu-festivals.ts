@@ -21,6 +21,7 @@ const FESTIVALS = {
   buddhaPurnima: { month: 'vaisakha', tithi: 15, hour: 6 },
   janmashtami: { month: 'shravana', tithi: 23, hour: 6 },
   dussehra: { month: 'ashvin', tithi: 10, hour: 14 },
+  deepavali: { month: 'ashvin', tithi: 29, hour: 5 },
   diwali: { month: 'ashvin', tithi: 30, hour: 18 },
   guruNanakJayanti: { month: 'kartika', tithi: 15, hour: 7 },
 } as const;
@@ -49,9 +50,9 @@ function monthStart(year: number, sign: number): AstroTime {
 }
 
 /** Its date in each year of the table. */
-export function hinduFestival(festival: keyof typeof FESTIVALS): string[] {
+export function hinduFestival(festival: keyof typeof FESTIVALS, since = 0): string[] {
   const { month, tithi, hour } = FESTIVALS[festival];
-  return TABLE_YEARS.map((year) => {
+  return TABLE_YEARS.filter((year) => year >= since).map((year) => {
     const begins = nextPhase((tithi - 1) * DEGREES_PER_TITHI, monthStart(year, SIGNS[month]));
     const shift = (INDIA_UTC_OFFSET_HOURS + 24 - hour) * HOUR_MS;
     return new Date(begins.date.getTime() + shift).toISOString().slice(0, 10);

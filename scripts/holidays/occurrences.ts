@@ -32,7 +32,8 @@ function ownDate(rule: string, dayOff: DayKey): DayKey {
 /** One entry for each day of the holiday, and one for its own date where the day off has moved. */
 export function daysOf({ date, end, rule, substitute, ...names }: Occurrence): Holiday[] {
   // The library ends a substitute's name with a bracket of its own.
-  const bare = (text: string): string => (substitute ? text.replace(/ \([^()]+\)$/, '') : text);
+  const bracketed = substitute || names.name.endsWith('(substitutes)');
+  const bare = (text: string): string => (bracketed ? text.replace(/ \([^()]+\)$/, '') : text);
   const name = shortName(bare(names.name));
   const localName = names.localName === names.name ? name : bare(names.localName);
   const first = date.slice(0, 10) as DayKey;

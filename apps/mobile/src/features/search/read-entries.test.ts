@@ -89,7 +89,7 @@ test('leaving the screen stops the reading', async () => {
 
 test('searching writes no index', async () => {
   await addWalks(3);
-  const stored = () => [...seed.keyValues.contents, ...seed.files.contents];
+  const stored = () => [...seed.keyValues.contents, ...seed.files.contents.keys()];
   const before = stored();
   await read({ region: null });
   expect(stored()).toEqual(before);

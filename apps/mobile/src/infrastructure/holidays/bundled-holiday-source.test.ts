@@ -17,6 +17,8 @@ test('a substitute day can fall in the year before its holiday', async () => {
 });
 
 test('a holiday whose day off moves keeps its own date too', async () => {
+  expect(await namesOn('BO', '2023-01-01')).toEqual(['New Year’s Day']);
+  expect(await namesOn('BO', '2023-01-02')).toEqual(['New Year’s Day (observed)']);
   expect(await namesOn('AU', '2025-01-26')).toEqual(['Australia Day']);
   expect(await namesOn('AU', '2025-01-27')).toEqual(['Australia Day (observed)']);
 });
@@ -64,6 +66,7 @@ test.each([
   ['TH', '2027-07-19', 'Buddhist Lent'],
   ['GB', '2027-08-30', 'Summer bank holiday'],
   ['CA', '2027-10-11', 'Thanksgiving'],
+  ['SG', '2027-05-20', 'Vesak Day'],
   ['AU', '2027-06-14', 'King’s Birthday'],
 ])('%s on %s has %s', async (region, day, name) => {
   expect(await namesOn(region, day)).toEqual([name]);
