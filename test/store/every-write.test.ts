@@ -85,5 +85,5 @@ describe.each(Object.entries(CHANGES))('%s', (_, change) => {
         if (!storage.struck) break;
       }
     }
-  }, 60_000);
+  });
 });

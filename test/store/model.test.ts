@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { EVERY_FAULT, type FaultyStorage } from '../stand-ins/faulty-storage';
-import { anyAction, perform } from './support/actions';
-import { journalIn, launch, leftovers, settle, takeProblems, type App } from './support/launch';
+import { anyAction, perform, performOn } from './support/actions';
+import {
+  journalIn,
+  launch,
+  launchWithContent,
+  leftovers,
+  settle,
+  takeProblems,
+  type App,
+} from './support/launch';
 import {
   afterAction,
   EMPTY_JOURNAL,
@@ -9,9 +17,7 @@ import {
   outlineOfPlain,
   outlineOfReal,
 } from './support/plain-journal';
-import { DAYS, PREFS } from './support/samples';
-
-jest.setTimeout(180_000);
+import { DAYS, PREFS, TODAY } from './support/samples';
 
 async function onScreen(app: App) {
   const pages = await Promise.all(DAYS.map(app.page));
@@ -48,6 +54,33 @@ test('random edits, undos, deletes and relaunches agree with a plain model', asy
     },
   );
   await fc.assert(agrees, { seed: 3, numRuns: 120 });
+});
+
+test('after actions that overlap, and a failed write, the screen shows what is saved', async () => {
+  const anySteps = fc.array(fc.record({ action: anyAction, pause: fc.nat(60) }), { maxLength: 12 });
+  const agrees = fc.asyncProperty(
+    anySteps,
+    fc.integer({ min: 1, max: 40 }),
+    async (steps, nthWrite) => {
+      const app = await launchWithContent();
+      await Promise.all([app.page(TODAY), app.sheet()]);
+      app.storage.arm('failHalfway', nthWrite);
+      const underWay = [];
+      for (const [index, { action, pause }] of steps.entries()) {
+        const { pages, sheet } = app.shown();
+        underWay.push(
+          performOn(app.journal, pages[action.day] ?? [], sheet!.stickers, action, index + 1),
+        );
+        for (let tick = 0; tick < pause; tick++) await Promise.resolve();
+      }
+      await Promise.all(underWay);
+      app.storage.disarm();
+      const shown = await onScreen(app);
+      expect(shown).toEqual(await afterRelaunch(app.storage));
+      expect(shown.items.filter(({ what }) => what === undefined)).toEqual([]);
+    },
+  );
+  await fc.assert(agrees, { seed: 2, numRuns: 100 });
 });
 
 /** What can happen to the record store while the app is closed. */

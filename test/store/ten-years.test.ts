@@ -44,7 +44,7 @@ async function costsIn(storage: FaultyStorage) {
 }
 
 let tenYears: FaultyStorage;
-beforeAll(async () => void (tenYears = await journalOf(3650)), 180_000);
+beforeAll(async () => void (tenYears = await journalOf(3650)));
 
 test('each screen and edit costs the same at ten years as at one month', async () => {
   const [young, old] = [
@@ -113,4 +113,4 @@ test('a save doesn’t wait for a delete to search ten years', async () => {
   await deleting;
   expect(finished).toEqual(['saves', 'delete']);
   expect((await (await app.relaunch()).page(TODAY)).filter(({ x }) => x === 0.4)).toHaveLength(1);
-}, 60_000);
+});

@@ -1,3 +1,5 @@
+import type { Journal, Page } from '@stickleaf/mobile/src/shared/journal/journal';
+import type { Sticker } from '@stickleaf/types';
 import fc from 'fast-check';
 import type { App } from './launch';
 import { nth } from './plain-journal';
@@ -33,21 +35,22 @@ export const anyAction = fc.record({
 
 export type Action = typeof anyAction extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** Gives whether the journal reported the action as done. */
-export async function perform(app: App, action: Action, width: number): Promise<boolean> {
-  const { journal } = app;
+/** Picks its item from this page and sheet. Gives whether the journal reported it as done. */
+export async function performOn(
+  journal: Journal,
+  page: Page,
+  sheet: readonly Sticker[],
+  action: Action,
+  width: number,
+): Promise<boolean> {
   const { kind, day, index, text, amount } = action;
-  // Looked up in the store, so that the journal also meets pages that it doesn't have in memory.
-  const [page = []] = await app.store.readPages([day]).catch(() => []);
-  const itemId = nth(page, index)?.id ?? 'none';
+  const [itemId, sticker] = [nth(page, index)?.id ?? 'none', nth(sheet, index)];
 
   switch (kind) {
     case 'addSticker':
       return (await journal.addSticker(day, draft(width))) !== null;
-    case 'placeSticker': {
-      const sticker = nth(await app.sheet(), index);
+    case 'placeSticker':
       return !sticker || (await journal.placeSticker(day, sticker)) !== null;
-    }
     case 'addNote':
       return (await journal.addNote(day, note(text))) !== null || text.trim() === '';
     case 'editNote':
@@ -61,13 +64,18 @@ export async function perform(app: App, action: Action, width: number): Promise<
     case 'undo':
     case 'redo':
       return journal[kind](day);
-    case 'deleteSticker': {
-      const sticker = nth(await app.sheet(), index);
+    case 'deleteSticker':
       return !sticker || journal.deleteSticker(sticker.id);
-    }
     case 'setRegion':
       return journal.setPrefs({ regionCode: action.region });
     case 'deleteEverything':
       return journal.deleteEverything();
   }
+}
+
+export async function perform(app: App, action: Action, width: number): Promise<boolean> {
+  // Looked up in the store, so that the journal also meets pages that it doesn't have in memory.
+  const [page = []] = await app.store.readPages([action.day]).catch(() => []);
+  const opensTray = action.kind === 'placeSticker' || action.kind === 'deleteSticker';
+  return performOn(app.journal, page, opensTray ? await app.sheet() : [], action, width);
 }

@@ -6,6 +6,9 @@ import type { DayKey } from '@stickleaf/types';
 import { FaultyStorage } from '../../stand-ins/faulty-storage';
 import { DAYS, draft, idAt, note, NOW, PREFS } from './samples';
 
+// Some tests relaunch thousands of times, which a busy machine makes slow.
+jest.setTimeout(180_000);
+
 /** The stand-ins never wait, so whatever runs in the background has ended after this. */
 export const settle = () => setImmediate();
 

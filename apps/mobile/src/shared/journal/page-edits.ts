@@ -7,6 +7,7 @@ import {
   type Pose,
   type Timestamp,
 } from '@stickleaf/types';
+import { clamp } from '../stickers/plane.worklet';
 import type { Page } from './journal';
 
 // An edit that changes nothing gives back the page it was handed.
@@ -19,9 +20,6 @@ interface NewItem {
 
 const CENTRED: Pose = { x: 0.5, y: 0.5, scale: 1, rotation: 0 };
 const VISIBLE_FIELDS = ['id', 'x', 'y', 'scale', 'rotation', 'text', 'fontId', 'colorHex'] as const;
-
-const within = (value: number, least: number, most: number): number =>
-  Math.min(most, Math.max(least, value));
 
 const looksAlike = (one: Placement, other: Placement | undefined): boolean =>
   VISIBLE_FIELDS.every((field) => one[field] === other?.[field]);
@@ -75,9 +73,9 @@ export function withPose(page: Page, id: string, pose: Pose, now: Timestamp): Pa
   if (![x, y, scale, rotation].every(Number.isFinite)) return page;
   return update(page, id, now, (item) => ({
     ...item,
-    x: within(x, 0, 1),
-    y: within(y, 0, 1),
-    scale: within(scale, MIN_SCALE, MAX_SCALE),
+    x: clamp(x, 0, 1),
+    y: clamp(y, 0, 1),
+    scale: clamp(scale, MIN_SCALE, MAX_SCALE),
     rotation,
   }));
 }

@@ -65,11 +65,12 @@ export function createPageMemory({
     const fetched = unknown.length > 0 ? await store.readStickers(unknown) : [];
     if (timesEmptied !== emptiedBefore) return;
 
+    const { pages, stickers } = trimmed(state.getState());
     const arrivals = days.map((day, index) => [
       day,
-      without(found[index] ?? [], ({ stickerId }) => deletedStickerIds.has(stickerId)),
+      pages[day] ??
+        without(found[index] ?? [], ({ stickerId }) => deletedStickerIds.has(stickerId)),
     ]);
-    const { pages, stickers } = trimmed(state.getState());
     state.setState({
       pages: { ...pages, ...Object.fromEntries(arrivals) },
       stickers: { ...byId([...fetched, ...ids.flatMap((id) => known[id] ?? [])]), ...stickers },

@@ -66,7 +66,6 @@ export function createStickerSheet({
       change([sticker, ...progress.stickers.filter(({ id }) => id !== sticker.id)], 1);
     },
     remove(stickerId) {
-      const index = progress.stickers.findIndex(({ id }) => id === stickerId);
       const removed = progress.stickers.filter(({ id }) => id === stickerId);
       change(
         progress.stickers.filter(({ id }) => id !== stickerId),
@@ -74,10 +73,13 @@ export function createStickerSheet({
       );
       return () => {
         const { stickers } = progress;
+        // Ids sort by the time they were made.
+        const index = stickers.filter(({ id }) => id > stickerId).length;
         change([...stickers.slice(0, index), ...removed, ...stickers.slice(index)], 1);
       };
     },
     empty() {
+      for (const { id } of progress.stickers) deletedStickerIds.add(id);
       progress = { stickers: [], unreadMonths: [] };
       state.setState({ sheet: { stickers: [], total: 0 } });
     },
