@@ -1,9 +1,11 @@
 import type { FileStore } from '@stickleaf/types';
 import { LRUCache } from 'lru-cache';
 import { database } from './database';
+import { freeBytes } from './indexed-db-free-bytes';
 
 const LAST_CHARACTER = '\uffff';
 const MOST_OBJECT_URLS = 400;
+const ROWS_AT_ONCE = 200;
 
 const startingWith = (prefix: string): IDBKeyRange =>
   IDBKeyRange.bound(prefix, prefix + LAST_CHARACTER);
@@ -38,7 +40,12 @@ export function createIndexedDbFiles(table: 'files' | 'scratch'): FileStore {
       // Storing a view would store the whole buffer behind it.
       const bytes =
         typeof content === 'string' ? new TextEncoder().encode(content) : content.slice();
-      await (await database).put(table, bytes, path);
+      const transaction = (await database).transaction(table, 'readwrite');
+      const put = transaction.store.put(bytes, path);
+      // Committed now, the write lands even if the page is reloaded before it hears back.
+      transaction.commit();
+      await Promise.all([put, transaction.done]);
+      objectUrls.delete(path);
     },
     async move(from, to) {
       const { store, done } = (await database).transaction(table, 'readwrite');
@@ -48,12 +55,16 @@ export function createIndexedDbFiles(table: 'files' | 'scratch'): FileStore {
       ];
       const [sources, taken] = await Promise.all([pathsAt(from), pathsAt(to)]);
       if (sources.length === 0 || taken.length > 0) throw new Error(`Cannot move ${from} to ${to}`);
-      const moves = sources.map(async (path) => {
+      async function moveRow(path: string): Promise<void> {
         const bytes = await store.get(path);
-        if (bytes) await store.put(bytes, to + path.slice(from.length));
         await store.delete(path);
-      });
-      await Promise.all([...moves, done]);
+        if (bytes) await store.put(bytes, to + path.slice(from.length));
+      }
+      // A few at a time, so that a journal's images are never all in memory.
+      async function moveRows(): Promise<void> {
+        while (sources.length > 0) await Promise.all(sources.splice(0, ROWS_AT_ONCE).map(moveRow));
+      }
+      await Promise.all([moveRows(), done]);
       forgetUrlsUnder(from);
     },
     async remove(path) {
@@ -65,19 +76,22 @@ export function createIndexedDbFiles(table: 'files' | 'scratch'): FileStore {
       const prefix = folder && `${folder}/`;
       const names = new Set<string>();
       const { store } = (await database).transaction(table);
-      let cursor = await store.openKeyCursor(startingWith(prefix));
-      while (cursor) {
-        const [name = '', inside] = cursor.key.slice(prefix.length).split('/');
-        names.add(name);
-        // Like a real listing, it steps over a folder's contents.
-        cursor = await cursor.continue(inside && `${prefix}${name}/${LAST_CHARACTER}`);
+      let [after, count] = [prefix, 1];
+      for (;;) {
+        const rest = IDBKeyRange.bound(after, prefix + LAST_CHARACTER, true);
+        const paths = await store.getAllKeys(rest, count);
+        if (paths.length === 0) return [...names];
+        for (const path of paths) {
+          const [name = '', inside] = path.slice(prefix.length).split('/');
+          names.add(name);
+          // Like a real listing, it steps over a folder's contents.
+          [after, count] = inside
+            ? [`${prefix}${name}/${LAST_CHARACTER}`, 1]
+            : [path, ROWS_AT_ONCE];
+        }
       }
-      return [...names];
     },
-    async freeBytes() {
-      const { quota, usage = 0 } = await navigator.storage.estimate();
-      return quota === undefined ? null : quota - usage;
-    },
+    freeBytes,
     uri: async (path) => (await objectUrls.fetch(path)) ?? null,
   };
 }
