@@ -19,6 +19,8 @@ export type Ring = Point[];
 export interface ModelPass {
   frame: Box;
   probabilities: Float32Array;
+  /** From 0, when it saw no subject, to 1. */
+  confidence: number;
 }
 
 /** The subject's shape, without the white outline. */

@@ -12,7 +12,7 @@ import type {
   WorkingCopy,
 } from '@stickleaf/types';
 import { drawSticker, STICKER_SIDE } from './drawing/draw-sticker';
-import { modelInputFor, ringsFromAlpha, ringsFromModel } from './drawing/find-rings';
+import { agreementOf, modelInputFor, ringsFromAlpha, ringsFromModel } from './drawing/find-rings';
 import { withPainter, type Painter } from './drawing/painter';
 import { toCleanPng } from './drawing/pixels';
 import type { SkiaApi } from './drawing/skia-api';
@@ -24,11 +24,14 @@ import { roundedRectangle } from './shapes/rings';
 
 const LARGEST_COPY_SIDE = 2560;
 const THUMBNAIL_SIDE = 256;
-/** A subject that spans less of the photo than this is small. */
+/** A subject that spans less of the photo than this is cut from a larger copy. */
 const SMALL_SPAN = 0.6;
 const DOUBTFUL_CONFIDENCE = 0.6;
-const SETTLED_CONFIDENCE = 0.75;
-const SECOND_PASS_MARGIN = 0.15;
+/** A second pass gains nothing on a subject this large that the model is this sure of. */
+const SETTLED = { span: 0.4, confidence: 0.8 };
+const SECOND_PASS_MARGIN = 0.25;
+/** A second pass may mend the subject on screen, but not swap it for another. */
+const LEAST_AGREEMENT = 0.65;
 const WHOLE_PHOTO_CORNER = 0.07;
 
 export interface CutoutTools {
@@ -58,11 +61,11 @@ export async function openPhotoSession(
     return withPainter(skia, (painter) => job(painter, painter.decode(copy.encoded)));
   }
 
-  const isSmall = (box: Box): boolean => longSide(box) < SMALL_SPAN * longSide(photo);
+  const spanOf = (box: Box): number => longSide(box) / longSide(photo);
 
   /** A copy with enough pixels in this box, as far as the photo has them. */
   async function copyFor(box: Box): Promise<WorkingCopy> {
-    if (!isSmall(box) || longSide(photo) < STICKER_SIDE) return photo;
+    if (spanOf(box) >= SMALL_SPAN || longSide(photo) < STICKER_SIDE) return photo;
     folder.assertOpen();
     const side = Math.ceil((STICKER_SIDE * longSide(photo)) / longSide(box));
     return photoScaler.workingCopy(imagePath, Math.min(LARGEST_COPY_SIDE, side));
@@ -77,7 +80,8 @@ export async function openPhotoSession(
     const input = withImage(copy, (painter, image) =>
       modelInputFor(painter, image, photo, frame, mirrored),
     );
-    return { frame, probabilities: await model.run(input) };
+    const probabilities = await model.run(input);
+    return { frame, probabilities, confidence: confidenceOf(probabilities) };
   }
 
   async function draw(mask: Mask, copy: WorkingCopy, doubtful = false): Promise<Cut> {
@@ -92,26 +96,28 @@ export async function openPhotoSession(
     const model = await loadSubjectModel();
     if (model === 'unsupported') return model;
     const pass = await runModel(model, copy, frame);
-    const confidence = confidenceOf(pass.probabilities);
-    if (confidence === 0) return 'none';
+    // Within a box, the user has said that there is a subject, so a faint one will do.
+    if (pass.confidence === 0 && frame === whole) return 'none';
     const rings = withPainter(skia, (painter) => ringsFromModel(painter, pass));
     if (rings.length === 0) return 'none';
-    return draw({ rings, pass }, copy, confidence < DOUBTFUL_CONFIDENCE);
+    return draw({ rings, pass }, copy, pass.confidence < DOUBTFUL_CONFIDENCE);
   }
 
   /** The mask after a second, closer pass, or the same mask where that doesn't pay or goes wrong. */
   async function lookAgain(mask: Mask, bounds: Box): Promise<Mask> {
     const { pass } = mask;
-    if (!pass || (!isSmall(bounds) && confidenceOf(pass.probabilities) > SETTLED_CONFIDENCE))
+    if (!pass || (spanOf(bounds) > SETTLED.span && pass.confidence > SETTLED.confidence))
       return mask;
     const model = await loadSubjectModel();
     if (model === 'unsupported') return mask;
     const crop = intersection(padded(bounds, SECOND_PASS_MARGIN * longSide(bounds)), whole);
     // Mirrored, so that its mistakes differ from the first pass's.
     const second = await runModel(model, photo, crop, true);
-    const rings = withPainter(skia, (painter) => ringsFromModel(painter, pass, second));
-    const lost = rings.length === 0 || confidenceOf(second.probabilities) === 0;
-    return lost || isSliced(boundsOf(rings.flat()), crop, photo) ? mask : { rings, pass };
+    return withPainter(skia, (painter) => {
+      const rings = ringsFromModel(painter, pass, second);
+      const sameSubject = agreementOf(painter, [mask.rings, rings], crop) > LEAST_AGREEMENT;
+      return sameSubject && !isSliced(boundsOf(rings.flat()), crop, photo) ? { rings, pass } : mask;
+    });
   }
 
   return {

@@ -77,6 +77,9 @@ export function usePhotoTouches(
       fingers.set([]);
       trail.set([]);
       manager.fail();
+    })
+    .onFinalize(() => {
+      fingers.set([]);
     });
 
   const clearTrail = useCallback(() => {

@@ -2,9 +2,9 @@ import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import type { Mask, Outline, Ring, Size } from '@stickleaf/types';
 import { boundsOf, longSide, padded, wholeOf, withLongSide } from '../shapes/boxes';
 import { areaOf, toOutline, withoutRings } from '../shapes/rings';
-import type { Raster } from '../shapes/trace';
+import { trace, type Raster } from '../shapes/trace';
 import type { Painter } from './painter';
-import { sizeOf, toCleanPng, traceDrawing } from './pixels';
+import { rgbaOf, sizeOf, toCleanPng, traceDrawing } from './pixels';
 import { ClipOp } from './skia-api';
 
 export const STICKER_SIDE = 1024;
@@ -36,35 +36,32 @@ export function drawSticker(
 
   // Growing by a width too many, then shrinking by one, rounds the notches as a die would.
   const overgrown = painter.path(grow(painter, mask.rings, 2 * width - fringe));
-  const subject = painter.path(mask.rings);
-  const sticker = painter.render({ ...size, frame }, (canvas) => {
+  function drawPaper(canvas: SkCanvas): void {
     canvas.drawPath(overgrown, painter.white());
     canvas.drawPath(overgrown, painter.white({ strokeWidth: 2 * width, erase: true }));
+  }
+
+  const subject = painter.path(mask.rings);
+  const sticker = painter.render({ ...size, frame }, (canvas) => {
+    drawPaper(canvas);
     canvas.save();
     canvas.clipPath(subject, ClipOp.Intersect, true);
     painter.stretch(canvas, image, wholeOf(photo));
     canvas.restore();
     if (fringe > 0) canvas.drawPath(subject, painter.white({ strokeWidth: 2 * fringe }));
   });
-  return {
-    ...size,
-    frame,
-    png: toCleanPng(painter, sticker),
-    outline: outlineOf(painter, sticker),
-  };
+
+  const coarse = withLongSide(size, 128);
+  const paper = rgbaOf(painter.render({ ...coarse, frame }, drawPaper));
+  const outline = toOutline(trace(paper, { ...coarse, frame: wholeOf(size) }));
+  return { ...size, frame, outline, png: toCleanPng(painter, sticker) };
 }
 
 function grow(painter: Painter, rings: Ring[], margin: number): Ring[] {
   const frame = padded(boundsOf(rings.flat()), 1.1 * margin);
   const grown = traceDrawing(painter, { ...withLongSide(frame, 512), frame }, (canvas) =>
-    painter.fillGrown(canvas, painter.path(rings), margin),
+    painter.fill(canvas, rings, { margin }),
   );
   // A hole that has nearly closed would come out as a punched dot.
   return withoutRings(grown, (ring) => Math.abs(areaOf(ring)) < margin ** 2);
-}
-
-function outlineOf(painter: Painter, sticker: SkImage): Outline {
-  const frame = wholeOf(sizeOf(sticker));
-  const draw = (canvas: SkCanvas): void => painter.stretch(canvas, sticker, frame);
-  return toOutline(traceDrawing(painter, { ...withLongSide(frame, 128), frame }, draw));
 }

@@ -1,15 +1,17 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import type { Box, ModelPass, Ring, Size } from '@stickleaf/types';
 import { longSide, wholeOf, withLongSide } from '../shapes/boxes';
-import { MODEL_SIDE, toModelInput } from '../shapes/model-tensors';
+import { MODEL_SIDE, toAlphaPixels, toModelInput } from '../shapes/model-tensors';
 import { areaOf, withoutCrumbs } from '../shapes/rings';
 import { trace } from '../shapes/trace';
 import type { Painter } from './painter';
-import { rgbaOf, sizeOf, traceDrawing } from './pixels';
-import { AlphaType, BlendMode, ColorType } from './skia-api';
+import { rgbaOf, sizeOf } from './pixels';
+import { AlphaType, BlendMode } from './skia-api';
 
-const EDGE_PROBABILITY = 0.45;
-const SMOOTHING = 2 / MODEL_SIDE;
+const EDGE_PROBABILITY = 0.5;
+/** In the model's pixels. */
+const SMOOTHING = 1.5;
+const SQUARE = { width: MODEL_SIDE, height: MODEL_SIDE };
 /** Less than this is a photo with clear corners, not a picture with a clear background. */
 const LEAST_CLEAR_SHARE = 0.05;
 
@@ -25,46 +27,51 @@ export function modelInputFor(
   frame: Box,
   mirrored: boolean,
 ): Float32Array {
-  const square = painter.render({ width: MODEL_SIDE, height: MODEL_SIDE, frame }, (canvas) => {
+  const square = painter.render({ ...SQUARE, frame }, (canvas) => {
     if (mirrored) mirror(canvas, frame);
     painter.stretch(canvas, image, wholeOf(photo));
   });
   return toModelInput(rgbaOf(square));
 }
 
-function toAlphaImage(painter: Painter, { probabilities }: ModelPass): SkImage {
-  // Skia turns the floats into bytes, taking each four as one pixel.
-  const floats = new Uint8Array(probabilities.slice().buffer);
-  const fours = painter.fromPixels(
-    floats,
-    { width: MODEL_SIDE / 4, height: MODEL_SIDE },
-    ColorType.RGBA_F32,
-  );
-  return painter.fromPixels(
-    rgbaOf(fours),
-    { width: MODEL_SIDE, height: MODEL_SIDE },
-    ColorType.Alpha_8,
-  );
-}
-
-/** The subject by one pass, or by its mean with a closer one that saw the photo mirrored. */
+/** The subject by one pass, or mixed with a closer, mirrored one. The surer counts for more. */
 export function ringsFromModel(painter: Painter, pass: ModelPass, mirrored?: ModelPass): Ring[] {
   const { frame } = mirrored ?? pass;
-  const share = painter.white();
-  share.setAlphaf(mirrored ? 0.5 : 1);
-  share.setBlendMode(BlendMode.Plus);
+  const raster = { ...SQUARE, frame };
+  const imageOf = ({ probabilities }: ModelPass): SkImage =>
+    painter.fromPixels(toAlphaPixels(probabilities), SQUARE);
 
-  function draw(canvas: SkCanvas): void {
-    canvas.saveLayer(painter.blur(SMOOTHING * longSide(frame)));
-    painter.stretch(canvas, toAlphaImage(painter, pass), pass.frame, share);
-    if (mirrored) {
-      mirror(canvas, frame);
-      painter.stretch(canvas, toAlphaImage(painter, mirrored), frame, share);
-    }
-    canvas.restore();
-  }
-  const raster = { ...withLongSide(frame, 400), frame };
-  return withoutCrumbs(traceDrawing(painter, raster, draw, 255 * EDGE_PROBABILITY));
+  const belief = !mirrored
+    ? imageOf(pass)
+    : painter.render(raster, (canvas) => {
+        const [first, second] = [pass.confidence ** 2, mirrored.confidence ** 2];
+        const share = painter.white();
+        share.setBlendMode(BlendMode.Plus);
+        share.setAlphaf(first / (first + second));
+        painter.stretch(canvas, imageOf(pass), pass.frame, share);
+        mirror(canvas, frame);
+        share.setAlphaf(second / (first + second));
+        painter.stretch(canvas, imageOf(mirrored), frame, share);
+      });
+  // The model's square stretches the frame, so the blur is stretched alike.
+  const sigma = SMOOTHING * longSide(frame);
+  const blur = painter.blur(sigma / frame.width, sigma / frame.height);
+  const smooth = painter.render({ ...SQUARE, frame: wholeOf(SQUARE) }, (canvas) =>
+    canvas.drawImage(belief, 0, 0, blur),
+  );
+  return withoutCrumbs(trace(rgbaOf(smooth), raster, 255 * EDGE_PROBABILITY));
+}
+
+/** The area that two shapes share within a frame, over the area of either. */
+export function agreementOf(painter: Painter, shapes: [Ring[], Ring[]], frame: Box): number {
+  const half = painter.white();
+  half.setAlphaf(0.5);
+  half.setAntiAlias(false);
+  const overlaid = painter.render({ width: 48, height: 48, frame }, (canvas) => {
+    for (const rings of shapes) canvas.drawPath(painter.path(rings), half);
+  });
+  const either = rgbaOf(overlaid).filter((level) => level > 0);
+  return either.filter((level) => level > 160).length / either.length;
 }
 
 /** The edge of a picture that has a clear background, or `null` for any other. */

@@ -25,7 +25,12 @@ interface Ink {
   erase?: boolean;
 }
 
-/** Lends out a painter, then frees all that it made: in a browser, Skia's objects are never collected. */
+interface Filling {
+  margin?: number;
+  erase?: boolean;
+}
+
+/** Lends a painter, then frees all that it made: a browser never collects Skia's objects. */
 export function withPainter<Result>(skia: SkiaApi, job: (painter: Painter) => Result): Result {
   const made: Disposable[] = [];
   try {
@@ -53,8 +58,8 @@ export class Painter {
     return this.own(this.skia.Image.MakeImageFromEncoded(data));
   }
 
-  fromPixels(bytes: Uint8Array, { width, height }: Size, colorType: number): SkImage {
-    const info = { width, height, colorType, alphaType: AlphaType.Premul };
+  fromPixels(bytes: Uint8Array, { width, height }: Size): SkImage {
+    const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
     const data = this.own(this.skia.Data.fromBytes(bytes));
     return this.own(this.skia.Image.MakeImage(info, data, bytes.length / height));
   }
@@ -89,9 +94,9 @@ export class Painter {
     return paint;
   }
 
-  blur(sigma: number): SkPaint {
+  blur(sigmaX: number, sigmaY: number = sigmaX): SkPaint {
     const paint = this.own(this.skia.Paint());
-    paint.setImageFilter(this.own(this.skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal)));
+    paint.setImageFilter(this.own(this.skia.ImageFilter.MakeBlur(sigmaX, sigmaY, TileMode.Decal)));
     return paint;
   }
 
@@ -109,9 +114,10 @@ export class Painter {
     canvas.restore();
   }
 
-  /** Fills a path, and everything within a margin of it. */
-  fillGrown(canvas: SkCanvas, path: SkPath, margin: number, erase = false): void {
+  /** Fills a shape in white, with everything within a margin of it. */
+  fill(canvas: SkCanvas, rings: Ring[], { margin, erase }: Filling = {}): void {
+    const path = this.path(rings);
     canvas.drawPath(path, this.white({ erase }));
-    canvas.drawPath(path, this.white({ erase, strokeWidth: 2 * margin }));
+    if (margin) canvas.drawPath(path, this.white({ erase, strokeWidth: 2 * margin }));
   }
 }

@@ -30,5 +30,5 @@ export function traceDrawing(
 
 /** Going through bare premultiplied pixels leaves no metadata, and no colour under a clear pixel. */
 export function toCleanPng(painter: Painter, image: SkImage): Uint8Array {
-  return painter.fromPixels(rgbaOf(image), sizeOf(image), ColorType.RGBA_8888).encodeToBytes();
+  return painter.fromPixels(rgbaOf(image), sizeOf(image)).encodeToBytes();
 }

@@ -10,13 +10,20 @@ import {
   withLongSide,
 } from '../shapes/boxes';
 import { areaOf, contains, withoutCrumbs, withoutRings } from '../shapes/rings';
-import { spreadTap, T } from '../shapes/spread-tap';
+import { spreadTap } from '../shapes/spread-tap';
 import { trace, type Raster } from '../shapes/trace';
 import type { Painter } from './painter';
 import { rgbaOf, sizeOf, traceDrawing } from './pixels';
 import { ClipOp } from './skia-api';
 
 const EDIT_SIDE = 768;
+/** A tap works on a grid, with this many cells along the photo at no zoom. */
+const CELLS_PER_PHOTO = 160;
+/** The rest are in cells. */
+const TAP_RANGE = 100;
+const PART_OVERLAP = 0.75;
+const SEAM_BLUR = 1.2;
+const SEAM_WIDTH = 5;
 
 /** Fine enough that redrawing and tracing the shape leaves the untouched parts where they were. */
 function rasterAround(rings: Ring[], change: Box, photo: Size): Raster {
@@ -37,7 +44,7 @@ export function applyBrush(
   // The first point is doubled, so that a touch that never moved still leaves a dot.
   const stroke = painter.path([[...points.slice(0, 1), ...points]], false);
   const painted = traceDrawing(painter, rasterAround(rings, change, photo), (canvas) => {
-    canvas.drawPath(painter.path(rings), painter.white());
+    painter.fill(canvas, rings);
     canvas.drawPath(stroke, painter.white({ strokeWidth: width, erase: tool === 'erase' }));
   });
   // A speck missed between two strokes is hard to see here, and a blot once it is outlined.
@@ -47,46 +54,57 @@ export function applyBrush(
   );
 }
 
-export function applyTap(
+function partUnder(
   painter: Painter,
   image: SkImage,
   { rings, pass }: Mask,
+  point: Point,
+  grid: Raster,
+): Ring[] {
+  const whole = wholeOf(sizeOf(image));
+  const photo = painter.render(grid, (canvas) => painter.stretch(canvas, image, whole));
+  const subject = painter.render(grid, (canvas) => painter.fill(canvas, rings));
+  const scene = { grid, photo: rgbaOf(photo), subject: rgbaOf(subject), pass };
+  return trace(spreadTap(scene, point, !contains(rings, point)), grid);
+}
+
+export function applyTap(
+  painter: Painter,
+  image: SkImage,
+  mask: Mask,
   { point, zoom }: TapTouch,
 ): Ring[] {
+  const { rings } = mask;
   const photo = wholeOf(sizeOf(image));
-  const cell = longSide(photo) / T.cells / zoom;
-  const frame = intersection(padded(boundsOf([point]), cell / T.step), photo);
-  const grid = { ...withLongSide(frame, longSide(frame) / cell), frame };
-  const subject = painter.path(rings);
-  const drawSubject = (canvas: SkCanvas): void => canvas.drawPath(subject, painter.white());
-
-  const adding = !contains(rings, point);
-  const rgba = rgbaOf(painter.render(grid, (canvas) => painter.stretch(canvas, image, photo)));
-  const coverage = rgbaOf(painter.render(grid, drawSubject));
-  const part = trace(spreadTap({ raster: grid, rgba, coverage, pass }, point, adding), grid);
+  const cell = longSide(photo) / CELLS_PER_PHOTO / zoom;
+  const gridOver = (frame: Box, step = cell): Raster => ({
+    ...withLongSide(frame, longSide(frame) / step),
+    frame,
+  });
+  const range = intersection(padded(boundsOf([point]), TAP_RANGE * cell), photo);
+  const part = partUnder(painter, image, mask, point, gridOver(range));
   if (part.length === 0) return rings;
 
-  const partPath = painter.path(part);
-  const change = padded(boundsOf(part.flat()), 5 * cell);
-  const raster = rasterAround(rings, change, photo);
-  const coarse = {
-    ...withLongSide(raster.frame, Math.min(400, (2 * longSide(raster.frame)) / cell)),
-    frame: raster.frame,
-  };
-  const smooth = traceDrawing(painter, coarse, (canvas) => {
-    canvas.saveLayer(painter.blur(T.blur * cell));
-    drawSubject(canvas);
-    painter.fillGrown(canvas, partPath, T.grow * cell, !adding);
-    canvas.restore();
-  });
-  const surroundings = traceDrawing(painter, grid, (canvas) =>
-    painter.fillGrown(canvas, partPath, 5 * cell),
+  // The join is smoothed only near the part, so that brush strokes elsewhere stay exact.
+  const change = padded(boundsOf(part.flat()), SEAM_WIDTH * cell);
+  const nearPart = traceDrawing(painter, gridOver(change), (canvas) =>
+    painter.fill(canvas, part, { margin: SEAM_WIDTH * cell }),
   );
-  const joined = traceDrawing(painter, raster, (canvas) => {
-    drawSubject(canvas);
-    canvas.clipPath(painter.path(surroundings), ClipOp.Intersect, false);
+  const smoothed = traceDrawing(
+    painter,
+    gridOver(padded(change, SEAM_WIDTH * cell), cell / 2),
+    (canvas) => {
+      canvas.saveLayer(painter.blur(SEAM_BLUR * cell));
+      painter.fill(canvas, rings);
+      painter.fill(canvas, part, { margin: PART_OVERLAP * cell, erase: contains(rings, point) });
+      canvas.restore();
+    },
+  );
+  const joined = traceDrawing(painter, rasterAround(rings, change, photo), (canvas) => {
+    painter.fill(canvas, rings);
+    canvas.clipPath(painter.path(nearPart), ClipOp.Intersect, false);
     canvas.drawPaint(painter.white({ erase: true }));
-    canvas.drawPath(painter.path(smooth), painter.white());
+    painter.fill(canvas, smoothed);
   });
   return withoutCrumbs(
     joined,

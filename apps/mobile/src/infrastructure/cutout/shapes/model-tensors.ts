@@ -24,6 +24,14 @@ export function toModelInput(rgba: Uint8Array): Float32Array {
   return input;
 }
 
+/** Black RGBA pixels, each as opaque as it is probable. */
+export function toAlphaPixels(probabilities: Float32Array): Uint8Array {
+  const rgba = new Uint8Array(4 * PLANE);
+  for (let pixel = 0; pixel < PLANE; pixel++)
+    rgba[pixel * 4 + 3] = (probabilities[pixel] as number) * 255.5;
+  return rgba;
+}
+
 /** The share of the possible subject that the model is sure of. 0 means that there is none. */
 export function confidenceOf(probabilities: Float32Array): number {
   // A sample gives the same shares. The step doesn't divide a row, so it visits every column.
