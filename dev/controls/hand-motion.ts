@@ -4,8 +4,8 @@ import { createStore } from 'zustand/vanilla';
 const SHAKE: Acceleration = { x: 0, y: -3.2, z: 0 };
 
 const KEY_TILTS: Partial<Record<string, Point>> = {
-  ArrowLeft: { x: -0.94, y: 0.34 },
-  ArrowRight: { x: 0.94, y: 0.34 },
+  ArrowLeft: { x: -0.8, y: 0.6 },
+  ArrowRight: { x: 0.8, y: 0.6 },
   ArrowUp: { x: 0, y: -1 },
   ArrowDown: { x: 0, y: 1 },
 };

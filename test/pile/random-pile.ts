@@ -1,12 +1,14 @@
 import type { PileItem } from '@stickleaf/mobile/src/features/month/month-stickers';
 import { createWorld } from '@stickleaf/mobile/src/features/month/physics/create-world.worklet';
 import { nextRandom } from '@stickleaf/mobile/src/features/month/physics/random.worklet';
+import { isAsleep } from '@stickleaf/mobile/src/features/month/physics/rest.worklet';
+import { step } from '@stickleaf/mobile/src/features/month/physics/step.worklet';
 import type { World } from '@stickleaf/mobile/src/features/month/physics/world';
 import { planPile } from '@stickleaf/mobile/src/features/month/plan-pile';
 import type { Sticker } from '@stickleaf/types';
 
 /** The pile's box on a 390 × 844 screen, and how far down the screen it starts. */
-export const PHONE_BOX = { width: 390, height: 640 };
+export const PHONE_BOX = { width: 382, height: 646 };
 const DROP = 120;
 
 export function seededRandom(seed: number): () => number {
@@ -42,4 +44,12 @@ export function randomPile(count: number, seed: number, box = PHONE_BOX): World 
     return oval(1000, girth, random() * Math.PI);
   });
   return pileOf(items, seed, box);
+}
+
+export function settled(world: World): World {
+  while (!isAsleep(world)) {
+    if (world.stillTime > 3) throw new Error('The pile is awake after 3 s of stillness');
+    step(world);
+  }
+  return world;
 }

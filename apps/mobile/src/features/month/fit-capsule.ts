@@ -2,8 +2,8 @@ import type { Outline } from '@stickleaf/types';
 import type { Capsule } from './physics/world';
 
 const DIRECTIONS = 24;
-/** Even a hair gets this much thickness for its length. */
-const MIN_GIRTH = 0.08;
+/** Anything thinner for its length would be squeezed through its neighbours. */
+const MIN_GIRTH = 0.15;
 
 function reachOf(outline: Outline, cos: number, sin: number): number {
   let furthest = -Infinity;

@@ -1,3 +1,4 @@
+import { space } from '@stickleaf/tokens';
 import type { DayKey } from '@stickleaf/types';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,8 @@ import { planPile, type PilePlan } from './plan-pile';
 
 /** Stickers fall past the heading on their way in. It is no taller than this. */
 const HEADING_ROOM = 130;
+/** The same month always falls into the same pile. */
+const SEED = 271828;
 
 interface Props {
   items: readonly PileItem[];
@@ -20,12 +23,11 @@ interface Props {
 export function PileBox({ items, visible, onOpenDay }: Props): ReactNode {
   const [size, onLayout] = useMeasuredSize();
   const { top } = useScreenEdges();
-  const [seed] = useState(() => 1 + Math.floor(Math.random() * 1e9));
   const [poured, setPoured] = useState<{ key: string; plan: PilePlan }>();
 
   const key = [size?.width, size?.height, ...items.map(({ id }) => id)].join();
   if (visible && size && key !== poured?.key) {
-    setPoured({ key, plan: planPile(items, size, top + HEADING_ROOM, seed) });
+    setPoured({ key, plan: planPile(items, size, top + HEADING_ROOM, SEED) });
   }
   return (
     <View onLayout={onLayout} style={styles.box}>
@@ -36,4 +38,7 @@ export function PileBox({ items, visible, onOpenDay }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ box: { flex: 1 } });
+const styles = StyleSheet.create({
+  // Room for the corners that stick out of a capsule.
+  box: { flex: 1, marginHorizontal: space.xs },
+});

@@ -7,8 +7,8 @@ import type { Capsule } from './physics/world';
 /** The share of the box that a pile covers, unless that would make its stickers too large. */
 const FILL = 0.6;
 /** Shares of the box's short side: the most that a round sticker, and that any sticker, spans. */
-const MAX_DIAMETER = 0.36;
-const MAX_LENGTH = 0.56;
+const MAX_DIAMETER = 0.33;
+const MAX_LENGTH = 0.5;
 /** A pen of the same area as a cup would dwarf it, so it stops at this many cups long. */
 const MAX_STRETCH = 1.8;
 const MAX_START_TURN = 0.5;

@@ -1,15 +1,16 @@
 'worklet';
 
 import { openContact, placeContact } from './contact.worklet';
-import { STEP } from './tuning.worklet';
+import { STEP, TUCK } from './tuning.worklet';
 import type { Body, World } from './world';
 
 /** Bodies this close count as touching even when neither moves. */
 const NEAR = 1;
+/** A tilt tucks stickers in further, so that even a row from wall to wall has room to slide. */
+const SIDEWAYS_TUCK = 0.28;
 
-// A body's contact slots: two ends for each wall, then two ends and a middle for each other body.
+/** A body has a contact slot for each of its two ends: against each wall, then each other body. */
 const WALL_SLOTS = 8;
-const SLOTS_PER_BODY = 3;
 
 /** The wall lies where `normal · point` equals `offset`, and its normal points into the box. */
 function touchWall(
@@ -29,8 +30,8 @@ function touchWall(
   }
 }
 
-/** Each round end of `b` against the spine of `a`. */
-function touchEnds(world: World, a: Body, b: Body, range: number): void {
+/** Each round end of `b` against the spine of `a`. They touch when `apart` from each other. */
+function touchEnds(world: World, a: Body, b: Body, apart: number, range: number): void {
   const { axisX, axisY, half } = a;
   for (let end = 0; end < 2; end++) {
     const offset = end === 0 ? b.half : -b.half;
@@ -52,26 +53,20 @@ function touchEnds(world: World, a: Body, b: Body, range: number): void {
     const distance = Math.sqrt(squared);
     dx /= distance;
     dy /= distance;
-    const contact = openContact(world, a, b, WALL_SLOTS + SLOTS_PER_BODY * a.id + end);
-    placeContact(
-      contact,
-      endX - dx * b.core,
-      endY - dy * b.core,
-      dx,
-      dy,
-      distance - a.core - b.core,
-    );
+    const contact = openContact(world, a, b, WALL_SLOTS + 2 * a.id + end);
+    placeContact(contact, endX - dx * b.radius, endY - dy * b.radius, dx, dy, distance - apart);
   }
 }
 
-function touchBodies(world: World, a: Body, b: Body): void {
+function touchBodies(world: World, a: Body, b: Body, tuck: number): void {
   const { abs, sqrt } = Math;
   const dx = b.x - a.x;
   const dy = b.y - a.y;
   const dvx = b.vx - a.vx;
   const dvy = b.vy - a.vy;
   const closing = sqrt(dvx * dvx + dvy * dvy) + abs(a.spin) * a.half + abs(b.spin) * b.half;
-  const range = a.core + b.core + NEAR + closing * STEP;
+  const apart = a.radius + b.radius - tuck * (a.radius < b.radius ? a.radius : b.radius);
+  const range = apart + NEAR + closing * STEP;
 
   // How far each spine stays from the line through the other.
   const skew = abs(a.axisX * b.axisY - a.axisY * b.axisX);
@@ -80,13 +75,13 @@ function touchBodies(world: World, a: Body, b: Body): void {
   if (clearOfA > range || clearOfB > range) return;
 
   if (clearOfA > 0 || clearOfB > 0) {
-    touchEnds(world, a, b, range);
-    touchEnds(world, b, a, range);
+    touchEnds(world, a, b, apart, range);
+    touchEnds(world, b, a, apart, range);
   } else {
-    // A blow has crossed the spines. Their ends would now hook together, so part the centres.
+    // The spines have crossed. Their ends would hook together, so part the centres instead.
     const heading = Math.atan2(dy, dx);
-    const contact = openContact(world, a, b, WALL_SLOTS + SLOTS_PER_BODY * a.id + 2);
-    placeContact(contact, b.x, b.y, Math.cos(heading), Math.sin(heading), -a.core - b.core);
+    const contact = openContact(world, a, b, WALL_SLOTS + 2 * a.id);
+    placeContact(contact, b.x, b.y, Math.cos(heading), Math.sin(heading), -apart);
   }
 }
 
@@ -123,7 +118,9 @@ export function findContacts(world: World): void {
     if (body.bottom > height) touchWall(world, body, 3, 0, -1, -height);
   }
 
+  if (world.step < world.looseUntil) return;
   sortByTop(byHeight);
+  const tuck = TUCK + SIDEWAYS_TUCK * abs(world.down.x);
   const count = byHeight.length;
   for (let first = 0; first < count; first++) {
     const a = byHeight[first] as Body;
@@ -131,7 +128,7 @@ export function findContacts(world: World): void {
     for (let second = first + 1; second < count; second++) {
       const b = byHeight[second] as Body;
       if (b.top > bottom) break;
-      if (b.left < right && b.right > left) touchBodies(world, a, b);
+      if (b.left < right && b.right > left) touchBodies(world, a, b, tuck);
     }
   }
 }

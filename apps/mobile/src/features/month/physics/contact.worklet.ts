@@ -7,7 +7,11 @@ import type { Body, Contact, World } from './world';
 const SLOP = 0.5;
 /** Deeper ones open at this many times their depth a second, up to a limit. */
 const OPENING_RATE = 14;
-const MAX_OPENING_SPEED = 160;
+const MAX_OPENING_SPEED = 260;
+/** Glossy stickers slide over each other at a slight tilt. */
+const FRICTION = 0.06;
+/** Walls grip a body as far as it is round: a cup rolls, and a pen can't stay leaning. */
+const WALL_FRICTION = 0.3;
 const BOUNCE = 0.28;
 const MIN_BOUNCING_SPEED = 220;
 
@@ -16,6 +20,7 @@ export function openContact(world: World, a: Body, b: Body, slot: number): Conta
   const contact = (b.contacts[slot] ??= {
     a,
     b,
+    friction: a === world.walls ? (WALL_FRICTION * b.radius) / (b.radius + b.half) : FRICTION,
     step: -1,
     normalX: 0,
     normalY: 0,
@@ -23,6 +28,7 @@ export function openContact(world: World, a: Body, b: Body, slot: number): Conta
     pushArmB: 0,
     rubArmA: 0,
     rubArmB: 0,
+    give: 0,
     pushMass: 0,
     rubMass: 0,
     partingSpeed: 0,
@@ -59,6 +65,10 @@ export function placeContact(
   const turnB = b.inverseInertia;
   contact.pushMass = 1 / (give + turnA * pushArmA * pushArmA + turnB * pushArmB * pushArmB);
   contact.rubMass = 1 / (give + turnA * rubArmA * rubArmA + turnB * rubArmB * rubArmB);
+  // Masses change with depth, so the last impulses are carried over as speeds.
+  contact.push *= contact.give / give;
+  contact.rub *= contact.give / give;
+  contact.give = give;
   contact.normalX = normalX;
   contact.normalY = normalY;
 

@@ -1,22 +1,22 @@
 'worklet';
 
 import type { Size } from '@stickleaf/types';
+import { randomWithin } from './random.worklet';
 import type { Body, Capsule, World } from './world';
 
-/** Stickers tuck a little under each other's edges, as paper does. */
-const CORE_SHARE = 0.88;
+const POUR_SPEED = 420;
+const POUR_SPREAD = 140;
+const POUR_SPIN = 2;
 
 function createBody({ x, y, angle, half, radius }: Capsule, id: number): Body {
-  const movable = radius > 0;
-  // An ellipse of the same length and width is near enough.
-  const inertia = ((half + radius) ** 2 + radius ** 2) / 4;
   return {
     id,
     half,
     radius,
-    core: radius * CORE_SHARE,
-    inverseMass: movable ? 1 : 0,
-    inverseInertia: movable ? 1 / inertia : 0,
+    // That of an ellipse of the same length and width is near enough.
+    spread: ((half + radius) ** 2 + radius ** 2) / 4,
+    inverseMass: 0,
+    inverseInertia: 0,
     x,
     y,
     angle,
@@ -31,13 +31,19 @@ function createBody({ x, y, angle, half, radius }: Capsule, id: number): Body {
     right: 0,
     top: 0,
     bottom: 0,
-    support: 0,
+    load: 0,
   };
 }
 
 /** Copies what it is given, which on a phone is frozen. `seed` is a whole number above 0. */
 export function createWorld(box: Size, starts: readonly Capsule[], seed: number): World {
+  const random = { randomState: seed };
   const bodies = starts.map(createBody);
+  for (const body of bodies) {
+    body.vx = randomWithin(random, POUR_SPREAD);
+    body.vy = POUR_SPEED + randomWithin(random, POUR_SPREAD);
+    body.spin = randomWithin(random, POUR_SPIN);
+  }
   return {
     width: box.width,
     height: box.height,
@@ -49,8 +55,9 @@ export function createWorld(box: Size, starts: readonly Capsule[], seed: number)
     down: { x: 0, y: 1 },
     step: 0,
     owedTime: 0,
+    looseUntil: 0,
     stillTime: 0,
     restTime: 0,
-    randomState: seed,
+    randomState: random.randomState,
   };
 }

@@ -3,10 +3,13 @@
 import type { Point } from '@stickleaf/types';
 import { nextRandom, randomWithin } from './random.worklet';
 import { wake } from './rest.worklet';
-import { GRAVITY } from './tuning.worklet';
+import { GRAVITY, STEP } from './tuning.worklet';
 import type { World } from './world';
 
-const MAX_TOSS_SPIN = 12;
+const MAX_TOSS_SPIN = 14;
+/** For this long stickers slip over each other, or the pile would jump and land as one block. */
+const TOSS_TIME = 0.3;
+const MIXING = 0.35;
 
 export function tilt(world: World, down: Point): void {
   if (down.x === world.down.x && down.y === world.down.y) return;
@@ -14,18 +17,23 @@ export function tilt(world: World, down: Point): void {
   wake(world);
 }
 
-/** Tosses every body against gravity. The higher ones go faster, so that the pile opens out. */
+/** Aims the bodies at spots all along one side of the box, roughly in their present order. */
+function tossAlong(world: World, axis: 'x' | 'y', length: number): void {
+  const lift = (world.down[axis] * GRAVITY * TOSS_TIME) / 2;
+  world.bodies
+    .map((body) => ({ body, order: body[axis] + randomWithin(world, MIXING * length) }))
+    .sort((one, other) => one.order - other.order)
+    .forEach(({ body }, rank) => {
+      const share = (rank + nextRandom(world)) / world.bodies.length;
+      const spot = body.radius + share * (length - 2 * body.radius);
+      body[axis === 'x' ? 'vx' : 'vy'] = (spot - body[axis]) / TOSS_TIME - lift;
+    });
+}
+
 export function scatter(world: World): void {
-  const { down, width, height } = world;
-  const depth = Math.abs(down.x) * width + Math.abs(down.y) * height;
-  const speedToCross = Math.sqrt(2 * GRAVITY * depth);
-  for (const body of world.bodies) {
-    const level = 0.5 - ((body.x - width / 2) * down.x + (body.y - height / 2) * down.y) / depth;
-    const up = speedToCross * (0.45 + 0.45 * level + 0.5 * nextRandom(world));
-    const aside = randomWithin(world, 0.5 * speedToCross);
-    body.vx = aside * down.y - up * down.x;
-    body.vy = -aside * down.x - up * down.y;
-    body.spin = randomWithin(world, MAX_TOSS_SPIN);
-  }
+  tossAlong(world, 'x', world.width);
+  tossAlong(world, 'y', world.height);
+  for (const body of world.bodies) body.spin = randomWithin(world, MAX_TOSS_SPIN);
+  world.looseUntil = world.step + TOSS_TIME / STEP;
   wake(world);
 }

@@ -9,9 +9,9 @@ const REST_TIME = 0.15;
 
 /** The seconds of stillness between which the brake goes from off to fully on. */
 const BRAKE_FROM = 1.5;
-const BRAKE_UNTIL = 2.4;
-/** The share of a body's weight that others must bear for the brake to act on it. */
-const BORNE = 0.1;
+const BRAKE_UNTIL = 2.3;
+/** A body is braked only while others press on it with this share of its weight. */
+const LEAST_LOAD = 0.1;
 
 export function isAsleep(world: World): boolean {
   return world.restTime >= REST_TIME;
@@ -22,18 +22,16 @@ export function wake(world: World): void {
 }
 
 /** Paper soon stops rocking and creeping, where ideal capsules go on. What falls is left alone. */
-export function brake({ bodies, contacts, down, stillTime }: World): void {
+export function brake({ bodies, contacts, stillTime }: World): void {
   if (stillTime < BRAKE_FROM) return;
-  for (const body of bodies) body.support = 0;
-  for (const { a, b, normalX, normalY, push, rub } of contacts) {
-    const weight =
-      (push * normalX - rub * normalY) * down.x + (push * normalY + rub * normalX) * down.y;
-    a.support += weight;
-    b.support -= weight;
+  for (const body of bodies) body.load = 0;
+  for (const { a, b, push } of contacts) {
+    a.load += push;
+    b.load += push;
   }
   const kept = 1 - Math.min(1, (stillTime - BRAKE_FROM) / (BRAKE_UNTIL - BRAKE_FROM)) ** 3;
   for (const body of bodies) {
-    if (body.support < BORNE * GRAVITY * STEP) continue;
+    if (body.load * body.inverseMass < LEAST_LOAD * GRAVITY * STEP) continue;
     body.vx *= kept;
     body.vy *= kept;
     body.spin *= kept;

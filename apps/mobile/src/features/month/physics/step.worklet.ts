@@ -1,5 +1,6 @@
 'worklet';
 
+import type { Point } from '@stickleaf/types';
 import { findContacts } from './collisions.worklet';
 import { brake, isAsleep, timeRest } from './rest.worklet';
 import { solveContacts } from './solver.worklet';
@@ -11,7 +12,11 @@ const MAX_FRAME = 1 / 15;
 /** What is left of a body's speed, and of its spin, after a step through the air. */
 const DRAG = 1 - 0.9 * STEP;
 const SPIN_DRAG = 1 - 2.5 * STEP;
+/** The lid comes down after the stickers, a little more slowly than they fall. */
+const LID_PULL = 0.6 * GRAVITY;
 const LID_SPEED = 1500;
+/** Deeper bodies count as heavier, so that few passes hold up a tall pile without a wobble. */
+const STACKING = 6;
 
 function move(body: Body, { width, height, lid }: World): void {
   const { before, half, radius } = body;
@@ -29,21 +34,29 @@ function move(body: Body, { width, height, lid }: World): void {
   body.y = Math.max(lid + reachY, Math.min(body.y + body.vy * STEP, height - reachY));
 }
 
-export function step(world: World): void {
-  // Until the lid is on, stickers fall into the box however the phone is held.
-  const pouring = world.lid < 0;
-  const pullX = (pouring ? 0 : world.down.x) * GRAVITY * STEP;
-  const pullY = (pouring ? 1 : world.down.y) * GRAVITY * STEP;
-  world.step++;
-  if (pouring)
-    world.lid = Math.min(0, world.lid + Math.min(LID_SPEED, 0.6 * pullY * world.step) * STEP);
-  for (const body of world.bodies) {
+function pull({ bodies, height }: World, down: Point): void {
+  const [pullX, pullY] = [down.x * GRAVITY * STEP, down.y * GRAVITY * STEP];
+  for (const body of bodies) {
     body.vx = body.vx * DRAG + pullX;
     body.vy = body.vy * DRAG + pullY;
     body.spin *= SPIN_DRAG;
+    body.inverseMass = Math.exp((-STACKING * (body.x * down.x + body.y * down.y)) / height);
+    body.inverseInertia = body.inverseMass / body.spread;
   }
+}
+
+function lowerLid(world: World): void {
+  const speed = Math.min(LID_SPEED, LID_PULL * world.step * STEP);
+  world.lid = Math.min(0, world.lid + speed * STEP);
+}
+
+export function step(world: World): void {
+  world.step++;
+  lowerLid(world);
+  // Until the lid is on, stickers fall into the box however the phone is held.
+  pull(world, world.lid < 0 ? { x: 0, y: 1 } : world.down);
   findContacts(world);
-  solveContacts(world);
+  solveContacts(world.contacts);
   brake(world);
   for (const body of world.bodies) move(body, world);
   timeRest(world);

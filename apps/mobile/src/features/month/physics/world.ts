@@ -15,14 +15,14 @@ export interface Capsule extends BodyPose {
 
 export interface Body extends Capsule {
   readonly id: number;
-  /** The radius that other stickers meet. Walls meet the whole `radius`. */
-  readonly core: number;
-  readonly inverseMass: number;
-  readonly inverseInertia: number;
+  /** Its moment of inertia for each unit of mass. */
+  readonly spread: number;
   /** The pose one step ago, for frames that fall between two steps. */
   readonly before: BodyPose;
   /** Kept from step to step, by what they touch, so that each starts from its last force. */
   readonly contacts: (Contact | undefined)[];
+  inverseMass: number;
+  inverseInertia: number;
   vx: number;
   vy: number;
   spin: number;
@@ -34,14 +34,15 @@ export interface Body extends Capsule {
   right: number;
   top: number;
   bottom: number;
-  /** How hard it was held up against gravity in the last step. */
-  support: number;
+  /** The sum of the pushes on it. */
+  load: number;
 }
 
 /** A point at which `b` touches `a`, or may do within this step. */
 export interface Contact {
   readonly a: Body;
   readonly b: Body;
+  readonly friction: number;
   /** The last step in which it was found. */
   step: number;
   /** From `a` to `b`. */
@@ -52,6 +53,8 @@ export interface Contact {
   pushArmB: number;
   rubArmA: number;
   rubArmB: number;
+  /** The sum of the two inverse masses. */
+  give: number;
   pushMass: number;
   rubMass: number;
   /** The least speed at which the two must part; negative while there is a gap to close. */
@@ -77,6 +80,8 @@ export interface World extends Size {
   step: number;
   /** Frame time that has not been simulated yet. */
   owedTime: number;
+  /** Until this step, shaken stickers slip over one another. */
+  looseUntil: number;
   /** Since the last tilt or shake. */
   stillTime: number;
   /** Since a body last moved. */
