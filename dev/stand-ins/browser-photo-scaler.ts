@@ -6,14 +6,15 @@ import {
 import { shrinkToFit } from '@stickleaf/mobile/src/infrastructure/photos/shrink-to-fit';
 import type { PhotoScaler, WorkingCopy } from '@stickleaf/types';
 
-type Drawing = OffscreenCanvasRenderingContext2D;
+type Drawing = CanvasRenderingContext2D;
 
 /** A HEIC names its gamut in an ICC profile, as ASCII or UTF-16, or as `nclx` primaries 12. */
 const DISPLAY_P3_MARKS = ['Display P3', [...'Display P3'].join('\0'), 'colrnclx\0\x0c'];
 
 function drawWithin(bitmap: ImageBitmap, maxSide: number): Drawing {
   const { width, height } = shrinkToFit(bitmap, maxSide);
-  const drawing = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const drawing = canvas.getContext('2d', { willReadFrequently: true });
   if (!drawing) throw new Error('No 2D canvas');
   drawing.imageSmoothingQuality = 'high';
   drawing.drawImage(bitmap, 0, 0, width, height);
@@ -34,8 +35,9 @@ async function drawHeic(blob: Blob, header: PhotoHeader, maxSide: number): Promi
 }
 
 async function encode({ canvas }: Drawing, type: string): Promise<Uint8Array> {
-  const blob = await canvas.convertToBlob({ type, quality: 0.95 });
-  return new Uint8Array(await blob.arrayBuffer());
+  // `toBlob` waits for idle time, and there is little while the preview animates.
+  const response = await fetch(canvas.toDataURL(type, 0.95));
+  return new Uint8Array(await response.arrayBuffer());
 }
 
 async function makeWorkingCopy(uri: string, maxSide: number): Promise<WorkingCopy> {

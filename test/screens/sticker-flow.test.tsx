@@ -1,35 +1,27 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { CameraView } from 'expo-camera';
 import { Image } from 'expo-image';
-import { AppState } from 'react-native';
 import { createPhone, launch } from './support/launch';
-import { press, settle, setUpScreenTests } from './support/user';
+import { press, setAppState, settle, setUpScreenTests } from './support/user';
 
 setUpScreenTests();
 
-const permission = { granted: true };
+const mockPermission = { granted: true };
+jest.mock('expo-camera', () => {
+  const answer = async () => ({ ...mockPermission });
+  const { createPermissionHook } = jest.requireActual('expo');
+  const useCameraPermissions = createPermissionHook({ getMethod: answer, requestMethod: answer });
+  return { ...jest.requireActual('expo-camera'), useCameraPermissions };
+});
 
 async function openCamera(granted) {
-  permission.granted = granted;
-  Object.assign(requireNativeModule('ExpoCamera'), {
-    getCameraPermissionsAsync: async () => ({ ...permission }),
-    requestCameraPermissionsAsync: async () => ({ ...permission }),
-  });
+  mockPermission.granted = granted;
   const phone = await createPhone();
   phone.photoLibrary.openCameraSettings = jest.fn();
   await launch(phone);
   await press('Add sticker');
   await press('Camera');
   return phone;
-}
-
-async function moveAppTo(state) {
-  AppState.currentState = state;
-  for (const [event, listener] of [...AppState.addEventListener.mock.calls]) {
-    if (event === 'change') act(() => void listener(state));
-  }
-  await settle();
 }
 
 test('a launch clears old copies first, then resumes an interrupted pick', async () => {
@@ -75,9 +67,9 @@ test('the camera starts once the user comes back from allowing it in Settings', 
   const phone = await openCamera(false);
   await press('Open Settings');
   expect(phone.photoLibrary.openCameraSettings).toHaveBeenCalled();
-  await moveAppTo('background');
-  permission.granted = true;
-  await moveAppTo('active');
+  await setAppState('background');
+  mockPermission.granted = true;
+  await setAppState('active');
 
   await press('Flash off');
   await press('Flip to the front camera');

@@ -2,7 +2,7 @@ import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
 import { space } from '@stickleaf/tokens';
 import type { PhotoSource, Sticker } from '@stickleaf/types';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJournalState } from '../../shared/journal/use-journal';
 import { EmptyState } from '../../shared/layout/empty-state';
@@ -38,6 +38,7 @@ export function TrayGrid({ picking, onCamera, onLibrary, onPlace }: TrayGridProp
   const { bottom } = useScreenEdges();
 
   const cells = useMemo((): Cell[] => ['camera', 'library', ...(sheet?.stickers ?? [])], [sheet]);
+  const empty = sheet?.total === 0;
   const unread = sheet === null;
   useEffect(() => {
     if (unread) void journal.readMoreOfSheet();
@@ -47,7 +48,7 @@ export function TrayGrid({ picking, onCamera, onLibrary, onPlace }: TrayGridProp
   const columns = Math.max(LEAST_COLUMNS, Math.ceil(width / WIDEST_COLUMN));
   const side = Math.floor(width / columns) - 2 * CELL_MARGIN;
 
-  function renderCell({ item }: { item: Cell }): React.JSX.Element {
+  function renderCell({ item }: { item: Cell }): ReactElement {
     switch (item) {
       case 'camera':
         return <SourceTile icon="camera" label="Camera" side={side} onPress={onCamera} />;
@@ -73,7 +74,7 @@ export function TrayGrid({ picking, onCamera, onLibrary, onPlace }: TrayGridProp
       {size && (
         <FlashList
           data={cells}
-          numColumns={columns}
+          numColumns={empty ? cells.length : columns}
           keyExtractor={keyOf}
           getItemType={kindOf}
           renderItem={renderCell}
@@ -83,11 +84,11 @@ export function TrayGrid({ picking, onCamera, onLibrary, onPlace }: TrayGridProp
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: SIDE_PADDING, paddingBottom: bottom }}
           ListFooterComponent={
-            sheet?.total === 0 ? (
+            empty ? (
               <EmptyState
                 icon="photo"
                 title="Make your first sticker"
-                message="Take a photo, or pick one you love."
+                message="Take a photo, or pick one."
               />
             ) : null
           }
