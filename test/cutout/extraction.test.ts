@@ -140,6 +140,11 @@ describe('touch up', () => {
     expect(Math.abs(boundsOf(rings.flat()).x - 150)).toBeLessThan(3);
   });
 
+  it('never drops a small part when adding another beside it', () => {
+    const dotted = photo.touchUp(mask, brush('add', 16, [368, 150]));
+    expect(holds(photo.touchUp(dotted, tap(290)), 300, 368)).toEqual([true, true]);
+  });
+
   it('paints and erases exactly, and a touch that never moved leaves a dot', () => {
     const erased = photo.touchUp(mask, brush('erase', 20, [120, 50], [120, 250]));
     expect(holds(erased, 109, 111, 129, 131)).toEqual([true, false, false, true]);

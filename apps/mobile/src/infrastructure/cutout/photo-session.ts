@@ -25,7 +25,7 @@ import { roundedRectangle } from './shapes/rings';
 const LARGEST_COPY_SIDE = 2560;
 const THUMBNAIL_SIDE = 256;
 /** A subject that spans less of the photo than this is cut from a larger copy. */
-const SMALL_SPAN = 0.6;
+const SHARP_SPAN = 0.8;
 const DOUBTFUL_CONFIDENCE = 0.6;
 /** A second pass gains nothing on a subject this large that the model is this sure of. */
 const SETTLED = { span: 0.4, confidence: 0.8 };
@@ -65,7 +65,7 @@ export async function openPhotoSession(
 
   /** A copy with enough pixels in this box, as far as the photo has them. */
   async function copyFor(box: Box): Promise<WorkingCopy> {
-    if (spanOf(box) >= SMALL_SPAN || longSide(photo) < STICKER_SIDE) return photo;
+    if (spanOf(box) >= SHARP_SPAN || longSide(photo) < STICKER_SIDE) return photo;
     folder.assertOpen();
     const side = Math.ceil((STICKER_SIDE * longSide(photo)) / longSide(box));
     return photoScaler.workingCopy(imagePath, Math.min(LARGEST_COPY_SIDE, side));

@@ -47,6 +47,8 @@ export function LiftedSticker({ cut, stage, from, onShown }: Props): ReactNode {
     cachePolicy: 'none',
     contentFit: 'contain',
     transition: duration.quick,
+    accessibilityLabel: '',
+    style: styles.image,
   } as const;
   return (
     <Animated.View
@@ -55,15 +57,11 @@ export function LiftedSticker({ cut, stage, from, onShown }: Props): ReactNode {
       aria-label="The subject, cut out with a white outline"
       style={[styles.sticker, { width: frame.width * scale, height: frame.height * scale }, lift]}
     >
-      <Image
-        {...image}
-        accessibilityLabel=""
-        tintColor={colors.text}
-        blurRadius={2}
-        style={styles.shadow}
-      />
+      <View style={styles.shadow}>
+        <Image {...image} tintColor={colors.shadow} />
+      </View>
       <View testID="sticker-preview" style={StyleSheet.absoluteFill}>
-        <Image {...image} accessibilityLabel="" onLoad={rise} style={StyleSheet.absoluteFill} />
+        <Image {...image} onLoad={rise} />
       </View>
     </Animated.View>
   );
@@ -71,13 +69,13 @@ export function LiftedSticker({ cut, stage, from, onShown }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   sticker: { position: 'absolute' },
+  image: { flex: 1 },
+  // Padded, since Android clips a blur to its view. iOS has no blur, and shows a crisp shadow.
   shadow: {
     position: 'absolute',
-    top: 2,
-    bottom: -4,
-    left: -1,
-    right: -1,
-    opacity: 0.16,
-    overflow: 'visible',
+    inset: -space.lg,
+    padding: space.lg,
+    filter: 'blur(4px)',
+    transform: [{ translateY: 3 }],
   },
 });

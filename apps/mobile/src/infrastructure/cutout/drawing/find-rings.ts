@@ -1,6 +1,6 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import type { Box, ModelPass, Ring, Size } from '@stickleaf/types';
-import { longSide, wholeOf, withLongSide } from '../shapes/boxes';
+import { longSide, wholeOf } from '../shapes/boxes';
 import { MODEL_SIDE, toAlphaPixels, toModelInput } from '../shapes/model-tensors';
 import { areaOf, withoutCrumbs } from '../shapes/rings';
 import { trace } from '../shapes/trace';

@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import type { Box, BrushTouch, Mask, Ring, Size, TapTouch } from '@stickleaf/types';
 import {
   boundsOf,
@@ -85,6 +85,7 @@ export function applyTap(
   const part = partUnder(painter, image, mask, point, gridOver(range));
   if (part.length === 0) return rings;
 
+  const erase = contains(rings, point);
   // The join is smoothed only near the part, so that brush strokes elsewhere stay exact.
   const change = padded(boundsOf(part.flat()), SEAM_WIDTH * cell);
   const nearPart = traceDrawing(painter, gridOver(change), (canvas) =>
@@ -96,7 +97,7 @@ export function applyTap(
     (canvas) => {
       canvas.saveLayer(painter.blur(SEAM_BLUR * cell));
       painter.fill(canvas, rings);
-      painter.fill(canvas, part, { margin: PART_OVERLAP * cell, erase: contains(rings, point) });
+      painter.fill(canvas, part, { margin: PART_OVERLAP * cell, erase });
       canvas.restore();
     },
   );
@@ -106,8 +107,8 @@ export function applyTap(
     canvas.drawPaint(painter.white({ erase: true }));
     painter.fill(canvas, smoothed);
   });
-  return withoutCrumbs(
-    joined,
-    (ring) => contains([ring], point) || !overlaps(boundsOf(ring), change),
-  );
+  // Adding can leave small holes behind, and taking away small islands.
+  const isLeftBehind = (ring: Ring): boolean =>
+    areaOf(ring) > 0 === erase && overlaps(boundsOf(ring), change);
+  return withoutCrumbs(joined, isLeftBehind);
 }

@@ -40,11 +40,11 @@ export function withoutRings(rings: Ring[], unwanted: (ring: Ring) => boolean): 
 }
 
 /** Drops the islands and fills the holes that are small beside the largest part. */
-export function withoutCrumbs(rings: Ring[], spare?: (ring: Ring) => boolean): Ring[] {
+export function withoutCrumbs(rings: Ring[], mayGo: (ring: Ring) => boolean = () => true): Ring[] {
   const largest = Math.max(0, ...rings.map(areaOf));
   return withoutRings(rings, (ring) => {
     const share = areaOf(ring) / largest;
-    return share < LEAST_ISLAND && share > -LEAST_HOLE && !spare?.(ring);
+    return share < LEAST_ISLAND && share > -LEAST_HOLE && mayGo(ring);
   });
 }
 
