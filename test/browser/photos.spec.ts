@@ -3,22 +3,11 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { QUARTER_COLOURS, quarters, readQuarters } from '../fixtures/formats/quarters';
 import { photoFixture } from './support/diary';
+import { storedFiles } from './support/stored-files';
 import { expect, test } from './support/test';
 
 /** Reading Display P3 as sRGB is off by 18 or more. */
 const COLOUR_TOLERANCE = 10;
-
-/** The files that the app keeps in one table, oldest sticker first. */
-async function storedFiles(page, table) {
-  const rows = await page.evaluate(async (table) => {
-    const answer = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const store = (await answer(indexedDB.open('stickleaf'))).transaction(table).objectStore(table);
-    const [names, files] = await Promise.all([store.getAllKeys(), store.getAll()].map(answer));
-    return names.map((name, index) => ({ name, bytes: files[index] }));
-  }, table);
-  return rows.map(({ name, bytes }) => ({ name, bytes: Buffer.from(bytes) }));
-}
 
 async function wholePhotoSticker(diary, file) {
   await diary.makeSticker(file, 'Use whole photo');

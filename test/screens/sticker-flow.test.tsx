@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { Image } from 'expo-image';
 import { createPhone, launch } from './support/launch';
