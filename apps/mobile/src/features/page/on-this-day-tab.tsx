@@ -24,11 +24,7 @@ export function OnThisDayTab({ today, onOpen }: Props): ReactNode {
   if (!page || !day) return null;
   const year = formatDay(day, 'YYYY');
   return (
-    <Tappable
-      aria-label={`On this day in ${year}`}
-      onPress={() => onOpen(day)}
-      style={[surfaces.card, styles.tab]}
-    >
+    <Tappable onPress={() => onOpen(day)} style={[surfaces.card, styles.tab]}>
       <View style={styles.cover}>
         <PageCover page={page} box={COVER} />
       </View>

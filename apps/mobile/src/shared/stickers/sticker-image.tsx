@@ -7,7 +7,7 @@ import { MissingImage } from './missing-image';
 import { useFileUri } from './use-file-uri';
 
 /** Up to this many screen pixels, the 256 px thumbnail looks as sharp as the full image. */
-const THUMBNAIL_REACH = 360;
+const THUMBNAIL_REACH = 400;
 
 interface Props {
   sticker: Sticker;
