@@ -34,6 +34,6 @@ export const BY_DAYS_AGO: Record<number, SampleDay> = {
 };
 
 export const A_YEAR_AGO: SampleDay = {
-  drawings: ['cat', 'plant'],
+  drawings: ['plant', 'cat'],
   note: ['Miso moves in', 'hand', 'Green'],
 };

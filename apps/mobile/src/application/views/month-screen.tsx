@@ -1,7 +1,7 @@
 import { formatDay } from '@stickleaf/types';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { EmptyPile } from '../../features/month/empty-pile';
 import { monthLabel } from '../../features/month/month-stickers';
 import { PileBox } from '../../features/month/pile-box';
@@ -12,18 +12,22 @@ import { useIsAppInFront } from '../../shared/navigation/use-is-app-in-front';
 import { openDay, useViewDate } from './use-view-date';
 import { ViewFrame } from './view-frame';
 
+/** From this width up, "2027 · 22 stickers" fits beside the Today button. */
+const FULL_LABEL_WIDTH = 340;
+
 export function MonthScreen(): ReactNode {
   const [day] = useViewDate();
   const month = useMonthStickers(day);
   const focused = useIsFocused();
   const inFront = useIsAppInFront();
   const { aboveTabs } = useScreenEdges();
+  const narrow = useWindowDimensions().width < FULL_LABEL_WIDTH;
   useCountVisits('monthOpened');
   return (
     <ViewFrame
       paper
       view="month"
-      label={monthLabel(formatDay(day, 'YYYY'), month)}
+      label={monthLabel(formatDay(day, 'YYYY'), month, narrow)}
       title={formatDay(day, 'MMMM')}
     >
       {month?.total === 0 ? (

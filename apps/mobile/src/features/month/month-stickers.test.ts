@@ -46,5 +46,9 @@ test.each([
   [60, '2027 · 60 stickers'],
   [90, '2027 · 60 of 90'],
 ])('%i stickers are labelled "%s"', (count, label) => {
-  expect(monthLabel('2027', monthStickers([pageOf(count)], stickers))).toBe(label);
+  expect(monthLabel('2027', monthStickers([pageOf(count)], stickers), false)).toBe(label);
+});
+
+test('a narrow screen gets a shorter label', () => {
+  expect(monthLabel('2027', monthStickers([pageOf(22)], stickers), true)).toBe('2027 · 22 photos');
 });

@@ -33,10 +33,10 @@ export function monthStickers(
   return { items: all.slice(0, MAX_IN_PILE), total: all.length };
 }
 
-/** "2027 · 22 stickers", or "2027 · 60 of 90". */
-export function monthLabel(year: string, month: MonthStickers | null): string {
+/** "2027 · 22 stickers", or "2027 · 60 of 90". A narrow screen gets a shorter word. */
+export function monthLabel(year: string, month: MonthStickers | null, narrow: boolean): string {
   if (!month?.total) return year;
   const { items, total } = month;
   if (items.length < total) return `${year} · ${items.length} of ${total}`;
-  return `${year} · ${total} ${total === 1 ? 'sticker' : 'stickers'}`;
+  return `${year} · ${total} ${narrow ? 'photo' : 'sticker'}${total === 1 ? '' : 's'}`;
 }

@@ -1,5 +1,5 @@
 import { touchTarget } from '@stickleaf/tokens';
-import { formatDay } from '@stickleaf/types';
+import { formatDay, type DayKey } from '@stickleaf/types';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -7,19 +7,20 @@ import { StickerImage } from '../../shared/stickers/sticker-image';
 import type { BodyPose } from './physics/world';
 import type { PilePiece } from './plan-pile';
 
-export type TouchPhase = 'down' | 'up' | 'tap';
-
 interface Props {
   piece: PilePiece;
   index: number;
   poses: SharedValue<BodyPose[]>;
   pressed: boolean;
-  onTouch(phase: TouchPhase, piece: PilePiece, event: GestureResponderEvent): void;
+  /** The buttons overlap, so a touch on this one may be meant for a neighbour. */
+  pieceUnder(event: GestureResponderEvent): PilePiece | undefined;
+  onPressedChange(piece: PilePiece | null): void;
+  onOpenDay(day: DayKey): void;
 }
 
 /** A button the size of the capsule, with the picture turned and shifted to lie over it. */
 export const PileSticker = memo(function PileSticker(props: Props): ReactNode {
-  const { piece, index, poses, pressed, onTouch } = props;
+  const { piece, index, poses, pressed, pieceUnder, onPressedChange, onOpenDay } = props;
   const { sticker, capsule, scale, start, day } = piece;
   const posed = useAnimatedStyle(() => {
     const { x, y, angle } = poses.get()[index] ?? start;
@@ -41,9 +42,9 @@ export const PileSticker = memo(function PileSticker(props: Props): ReactNode {
         testID="pile-sticker"
         role="button"
         aria-label={`Sticker from ${formatDay(day, 'dddd D MMMM')}`}
-        onPressIn={(event) => onTouch('down', piece, event)}
-        onPressOut={(event) => onTouch('up', piece, event)}
-        onPress={(event) => onTouch('tap', piece, event)}
+        onPressIn={(event) => onPressedChange(pieceUnder(event) ?? piece)}
+        onPressOut={() => onPressedChange(null)}
+        onPress={(event) => onOpenDay(pieceUnder(event)?.day ?? day)}
         style={[styles.button, { width, height }, pressed && styles.lifted]}
       >
         <View style={[styles.picture, { transform: overCapsule }]}>
@@ -54,8 +55,11 @@ export const PileSticker = memo(function PileSticker(props: Props): ReactNode {
   );
 });
 
+/** Without it a browser paints every sticker again on each frame. Phones ignore it. */
+const ownLayer = { willChange: 'transform' };
+
 const styles = StyleSheet.create({
-  body: { position: 'absolute' },
+  body: { position: 'absolute', ...ownLayer },
   button: { alignItems: 'center', justifyContent: 'center' },
   lifted: { transform: [{ scale: 1.1 }] },
   picture: { position: 'absolute', pointerEvents: 'none' },

@@ -2,9 +2,9 @@ import type { DayKey } from '@stickleaf/types';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { pieceAt } from './piece-at';
-import { PileSticker, type TouchPhase } from './pile-sticker';
+import { PileSticker } from './pile-sticker';
 import type { PilePiece, PilePlan } from './plan-pile';
-import { usePilePoses } from './use-pile-poses';
+import { usePileMotion } from './use-pile-motion';
 
 interface Props {
   plan: PilePlan;
@@ -13,24 +13,26 @@ interface Props {
 }
 
 export function Pile({ plan, visible, onOpenDay }: Props): ReactNode {
-  const poses = usePilePoses(plan, visible);
+  const { poses, phase } = usePileMotion(plan, visible);
   const box = useRef<View>(null);
   const [pressed, setPressed] = useState<PilePiece | null>(null);
 
-  // The buttons overlap, so a touch goes to the sticker under it. A key press has no position.
-  const onTouch = useCallback(
-    (phase: TouchPhase, button: PilePiece, { nativeEvent }: GestureResponderEvent) => {
-      const { left = 0, top = 0 } = box.current?.getBoundingClientRect() ?? {};
-      const point = { x: nativeEvent.pageX - left, y: nativeEvent.pageY - top };
-      const piece = pieceAt(plan.pieces, poses.get(), point) ?? button;
-      setPressed(phase === 'down' ? piece : null);
-      if (phase === 'tap') onOpenDay(piece.day);
+  const pieceUnder = useCallback(
+    ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
+      const corner = box.current?.getBoundingClientRect();
+      return (
+        corner && pieceAt(plan.pieces, poses.get(), { x: pageX - corner.x, y: pageY - corner.y })
+      );
     },
-    [onOpenDay, plan, poses],
+    [plan, poses],
   );
 
   return (
-    <View ref={box} collapsable={false} style={StyleSheet.absoluteFill}>
+    <View
+      ref={box}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, phase === 'pouring' && styles.pouring]}
+    >
       {plan.pieces.map((piece, index) => (
         <PileSticker
           key={piece.id}
@@ -38,9 +40,16 @@ export function Pile({ plan, visible, onOpenDay }: Props): ReactNode {
           index={index}
           poses={poses}
           pressed={piece === pressed}
-          onTouch={onTouch}
+          pieceUnder={pieceUnder}
+          onPressedChange={setPressed}
+          onOpenDay={onOpenDay}
         />
       ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Stickers fall past the arrows, and must not take a tap that was meant for those.
+  pouring: { pointerEvents: 'none' },
+});

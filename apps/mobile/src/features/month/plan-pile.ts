@@ -5,7 +5,7 @@ import { nextRandom, randomWithin } from './physics/random.worklet';
 import type { Capsule } from './physics/world';
 
 /** The share of the box that a pile covers, unless that would make its stickers too large. */
-const FILL = 0.6;
+const FILL = 0.63;
 /** Shares of the box's short side: the most that a round sticker, and that any sticker, spans. */
 const MAX_DIAMETER = 0.33;
 const MAX_LENGTH = 0.5;
@@ -68,10 +68,12 @@ export function planPile(
       stackedAt(reach + nextRandom(random) * (box.width - 2 * reach), reach, -drop, waiting),
     ).reduce((lowest, other) => (other.y > lowest.y ? other : lowest));
     waiting.push(spot);
+    // Most fall upright, as in their picture. A long one falls on its side.
+    const level = half > 2 * radius ? 0 : angle;
     const start = {
       x: spot.x,
       y: spot.y,
-      angle: angle + randomWithin(random, MAX_START_TURN),
+      angle: level + randomWithin(random, MAX_START_TURN),
       half: half * scale,
       radius: radius * scale,
     };

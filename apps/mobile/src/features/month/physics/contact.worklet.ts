@@ -10,7 +10,7 @@ const OPENING_RATE = 14;
 const MAX_OPENING_SPEED = 260;
 /** Glossy stickers slide over each other at a slight tilt. */
 const FRICTION = 0.06;
-/** Walls grip a body as far as it is round: a cup rolls, and a pen can't stay leaning. */
+/** Walls grip a body as far as it is round: a cup rolls, and a leaning pen slips down. */
 const WALL_FRICTION = 0.3;
 const BOUNCE = 0.28;
 const MIN_BOUNCING_SPEED = 220;

@@ -12,11 +12,11 @@ import { isAsleep } from './rest.worklet';
 import { advance, posesOf, step } from './step.worklet';
 import { STEP } from './tuning.worklet';
 
-const { width, height } = PHONE_BOX;
+const { height } = PHONE_BOX;
 const meanOf = ({ bodies }, key) =>
   bodies.reduce((sum, body) => sum + body[key], 0) / bodies.length;
 
-test.each([1, 2, 3, 4, 5])('a pen dropped on its end lies flat (seed %i)', (seed) => {
+test.each([1, 2, 3, 4, 5])('a pen that stands in its picture lies flat (seed %i)', (seed) => {
   const [pen] = settled(pileOf([oval(1000, 120, Math.PI / 2)], seed)).bodies;
   expect(Math.abs(pen.axisY)).toBeLessThan(0.02);
   expect(Math.abs(pen.y + pen.radius - height)).toBeLessThanOrEqual(1);

@@ -1,7 +1,7 @@
 'worklet';
 
 import { GRAVITY, STEP } from './tuning.worklet';
-import type { World } from './world';
+import type { Phase, World } from './world';
 
 /** The pile sleeps once nothing has moved faster than this for that long. */
 const REST_SPEED = 5;
@@ -15,6 +15,11 @@ const LEAST_LOAD = 0.1;
 
 export function isAsleep(world: World): boolean {
   return world.restTime >= REST_TIME;
+}
+
+export function phaseOf(world: World): Phase {
+  if (world.lid < 0) return 'pouring';
+  return isAsleep(world) ? 'asleep' : 'moving';
 }
 
 export function wake(world: World): void {

@@ -88,3 +88,5 @@ export interface World extends Size {
   restTime: number;
   randomState: number;
 }
+
+export type Phase = 'pouring' | 'moving' | 'asleep';

@@ -13,32 +13,32 @@ import { useServices } from '../../shared/services';
 import { createMotionReader } from './motion-reader';
 import { createWorld } from './physics/create-world.worklet';
 import { scatter, tilt } from './physics/forces.worklet';
-import { isAsleep } from './physics/rest.worklet';
+import { isAsleep, phaseOf } from './physics/rest.worklet';
 import { advance, posesOf } from './physics/step.worklet';
-import type { BodyPose, World } from './physics/world';
+import type { BodyPose, Phase, World } from './physics/world';
 import type { PilePlan } from './plan-pile';
 
 /** Runs one plan's physics on the UI thread, and the sensor, while the pile is `visible`. */
-export function usePilePoses(
+export function usePileMotion(
   { box, pieces, seed }: PilePlan,
   visible: boolean,
-): SharedValue<BodyPose[]> {
+): { poses: SharedValue<BodyPose[]>; phase: Phase } {
   const { motion } = useServices();
   const reduceMotion = useReducedMotion();
   const starts = useMemo(() => pieces.map(({ start }) => start), [pieces]);
   const poses = useSharedValue<BodyPose[]>(starts);
   // Made and read only on the UI thread. One sent from here would arrive as a frozen copy.
   const keptWorld = useSharedValue<World | null>(null);
-  const [asleep, setAsleep] = useState(false);
+  const [phase, setPhase] = useState<Phase>('pouring');
 
   const changeWorld = useCallback(
     (change: (world: World) => void) => {
       'worklet';
       const world = keptWorld.get() ?? createWorld(box, starts, seed);
-      const wasAsleep = isAsleep(world);
+      const phaseBefore = phaseOf(world);
       change(world);
       keptWorld.set(world);
-      if (isAsleep(world) !== wasAsleep) scheduleOnRN(setAsleep, !wasAsleep);
+      if (phaseOf(world) !== phaseBefore) scheduleOnRN(setPhase, phaseOf(world));
     },
     [box, keptWorld, seed, starts],
   );
@@ -56,7 +56,7 @@ export function usePilePoses(
   );
 
   const loop = useFrameCallback(onFrame, false);
-  useEffect(() => loop.setActive(visible && !asleep), [asleep, loop, visible]);
+  useEffect(() => loop.setActive(visible && phase !== 'asleep'), [loop, phase, visible]);
 
   useEffect(() => {
     if (!visible || reduceMotion) return;
@@ -75,5 +75,5 @@ export function usePilePoses(
     );
   }, [changeWorld, motion, reduceMotion, visible]);
 
-  return poses;
+  return { poses, phase };
 }
