@@ -1,16 +1,13 @@
 'worklet';
 
 import type { Box, Point, Size } from '@stickleaf/types';
+import { clamp, distance } from '../../shared/stickers/plane.worklet';
 
 const MOST_ZOOM = 8;
 
 /** Where the photo lies on the stage: its top left corner, and points per pixel. */
 export interface Viewport extends Point {
   scale: number;
-}
-
-function clamp(value: number, least: number, most: number): number {
-  return Math.min(most, Math.max(least, value));
 }
 
 /** Shows this part of the photo as large as it fits, in the stage's centre. */
@@ -49,8 +46,7 @@ export function pinched(
   photo: Size,
   stage: Size,
 ): Viewport {
-  const spread = (pair: [Point, Point]): number =>
-    Math.max(1, Math.hypot(pair[0].x - pair[1].x, pair[0].y - pair[1].y));
+  const spread = (pair: [Point, Point]): number => Math.max(1, distance(pair[0], pair[1]));
   const middle = (pair: [Point, Point]): Point => ({
     x: (pair[0].x + pair[1].x) / 2,
     y: (pair[0].y + pair[1].y) / 2,

@@ -58,7 +58,7 @@ export function LiftedSticker({ cut, stage, from, onShown }: Props): ReactNode {
       style={[styles.sticker, { width: frame.width * scale, height: frame.height * scale }, lift]}
     >
       <View style={styles.shadow}>
-        <Image {...image} tintColor={colors.shadow} />
+        <Image {...image} tintColor={colors.text} />
       </View>
       <View testID="sticker-preview" style={StyleSheet.absoluteFill}>
         <Image {...image} onLoad={rise} />
@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: -space.lg,
     padding: space.lg,
+    opacity: 0.22,
     filter: 'blur(4px)',
     transform: [{ translateY: 3 }],
   },

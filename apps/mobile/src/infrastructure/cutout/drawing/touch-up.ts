@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { Box, BrushTouch, Mask, Ring, Size, TapTouch } from '@stickleaf/types';
+import type { Box, BrushTouch, Mask, Point, Ring, Size, TapTouch } from '@stickleaf/types';
 import {
   boundsOf,
   intersection,
