@@ -28,7 +28,10 @@ function read(options = {}) {
     clock: { now: () => timeOn(TODAY) },
   });
   const { signal } = new AbortController();
-  return readEntries({ store, holidays }, { region: 'DE', signal, onProgress() {}, ...options });
+  return readEntries(
+    { store, holidays },
+    { today: TODAY, region: 'DE', signal, onProgress() {}, ...options },
+  );
 }
 
 async function search(query, limit = 50) {
@@ -63,6 +66,7 @@ test('a holiday is found by either name, and only on a day with content', async 
   await seed.addPage('2025-12-25', [{ stickerId: await seed.addSticker(draft(), timeOn(TODAY)) }]);
   await seed.addPage('2026-12-24', [{ text: 'wrapping' }]);
   expect(await search('christmas')).toEqual(['2025-12-25 Christmas Day']);
+  expect(findMatches(await read({ today: '2026-12-31' }), ['christmas'], 50)).toHaveLength(1);
   expect(await search('weihnacht')).toEqual(['2025-12-25 Christmas Day']);
 });
 
@@ -75,8 +79,14 @@ test('the newest days can be searched before the rest is read, and none is skipp
   await addWalks(95);
   const reports = [];
   const entries = await read({ onProgress: (soFar) => reports.push(soFar) });
-  expect(reports[0]).toEqual(entries.slice(0, 10));
+  expect(reports[0]).toEqual(entries.slice(0, 31));
   expect(new Set(entries.map(({ day }) => day)).size).toBe(95);
+});
+
+test('a page that is later than today comes first', async () => {
+  await addWalks(1);
+  await seed.addPage('2027-07-05', [{ text: 'walk' }]);
+  expect(await search('walk')).toEqual(['2027-07-05 walk', '2027-07-04 walk']);
 });
 
 test('leaving the screen stops the reading', async () => {

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useJournalState } from '../../shared/journal/use-journal';
+import { useJournalState, useToday } from '../../shared/journal/use-journal';
 import { useServices } from '../../shared/services';
 import { readEntries } from './read-entries';
 import type { SearchEntry } from './search-entries';
@@ -17,6 +17,7 @@ const STARTING: Progress = { entries: [], status: 'reading' };
 export function useSearchEntries(): Progress & { retry(): void } {
   const services = useServices();
   const region = useJournalState((state) => state.prefs.regionCode);
+  const today = useToday();
   const [progress, setProgress] = useState(STARTING);
   const failed = progress.status === 'failed';
 
@@ -27,12 +28,17 @@ export function useSearchEntries(): Progress & { retry(): void } {
     function report(status: ReadingStatus, entries: SearchEntry[]): void {
       if (!signal.aborted) setProgress({ status, entries });
     }
-    readEntries(services, { region, signal, onProgress: (soFar) => report('reading', soFar) }).then(
+    readEntries(services, {
+      today,
+      region,
+      signal,
+      onProgress: (soFar) => report('reading', soFar),
+    }).then(
       (entries) => report('done', entries),
       () => report('failed', []),
     );
     return () => reading.abort();
-  }, [services, region, failed]);
+  }, [services, today, region, failed]);
 
   return { ...progress, retry: () => setProgress(STARTING) };
 }
