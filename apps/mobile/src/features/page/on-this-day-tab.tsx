@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../shared/controls/app-text';
 import { Tappable } from '../../shared/controls/tappable';
+import type { Page } from '../../shared/journal/journal';
 import { usePages } from '../../shared/journal/use-journal';
 import { surfaces } from '../../shared/layout/surfaces';
 import { PageCover } from '../../shared/stickers/page-cover';
@@ -16,10 +17,18 @@ interface Props {
   onOpen(day: DayKey): void;
 }
 
+/** Reads further back only if last year is blank, so a long journal costs a launch one page. */
+function useLatestEarlierPage(today: DayKey): Page | undefined {
+  const days = useMemo(() => sameDateEarlier(today), [today]);
+  const [lastYear] = usePages(useMemo(() => days.slice(0, 1), [days]));
+  const blank = lastYear?.length === 0;
+  const older = usePages(useMemo(() => (blank ? days.slice(1) : []), [days, blank]));
+  return [lastYear, ...older].find((page) => page?.length);
+}
+
 /** A tab at the page's edge that leads to the latest earlier year with content on this date. */
 export function OnThisDayTab({ today, onOpen }: Props): ReactNode {
-  const days = useMemo(() => sameDateEarlier(today), [today]);
-  const page = usePages(days).find((earlier) => earlier?.length);
+  const page = useLatestEarlierPage(today);
   const day = page?.[0]?.dayKey;
   if (!page || !day) return null;
   const year = formatDay(day, 'YYYY');

@@ -1,8 +1,8 @@
-import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
+import { Canvas, Picture, Skia, type SkPicture } from '@shopify/react-native-skia';
 import { duration } from '@stickleaf/tokens';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue, withTiming } from 'react-native-reanimated';
+import { useDerivedValue, withTiming, type DerivedValue } from 'react-native-reanimated';
 import { drawItems } from './draw-items.worklet';
 import { movedBy } from './touch/poses.worklet';
 import type { Stage } from './touch/stage';
@@ -13,10 +13,17 @@ const LIFT = { x: 3, y: 7 };
 
 interface Props extends Pick<Scene, 'drawn' | 'held'> {
   stage: Stage;
+  /** Gives each layer a canvas, so that a drag repaints only the held item. For crowded pages. */
+  split: boolean;
 }
 
 /** The items below and above the held one are recorded once, so a frame records only one item. */
-export const PageCanvas = memo(function PageCanvas({ drawn, held, stage }: Props): ReactNode {
+export const PageCanvas = memo(function PageCanvas({
+  drawn,
+  held,
+  stage,
+  split,
+}: Props): ReactNode {
   const heldId = useDerivedValue(() => held.get()?.id ?? null);
   const heldIndex = useDerivedValue(() => drawn.get().findIndex(({ id }) => id === heldId.get()));
   const lift = useDerivedValue(() =>
@@ -39,15 +46,18 @@ export const PageCanvas = memo(function PageCanvas({ drawn, held, stage }: Props
     return drawItems(Skia.PictureRecorder(), [shadow, { ...item, pose }], stage);
   });
 
-  return (
-    <View aria-hidden style={styles.layer}>
+  const canvases: Record<string, DerivedValue<SkPicture>[]> = split
+    ? { below: [below], moving: [moving], top: [above] }
+    : { top: [below, moving, above] };
+  return Object.entries(canvases).map(([name, pictures]) => (
+    <View key={name} aria-hidden style={styles.layer}>
       <Canvas colorSpace="srgb" style={{ width: stage.width, height: stage.height }}>
-        <Picture picture={below} />
-        <Picture picture={moving} />
-        <Picture picture={above} />
+        {pictures.map((picture, index) => (
+          <Picture key={index} picture={picture} />
+        ))}
       </Canvas>
     </View>
-  );
+  ));
 });
 
 const styles = StyleSheet.create({

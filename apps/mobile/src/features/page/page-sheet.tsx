@@ -14,6 +14,7 @@ import type { Stage } from './touch/stage';
 import type { Scene } from './use-scene';
 
 const STILL_WITHIN = 5;
+const CROWDED_FROM = 20;
 
 interface Props {
   scene: Scene;
@@ -47,7 +48,12 @@ export function PageSheet(props: Props): ReactNode {
           {day === today && (
             <OnThisDayTab today={today} onOpen={(past) => isStill() && onDayChange(past)} />
           )}
-          <PageCanvas drawn={drawn} held={held} stage={stage} />
+          <PageCanvas
+            drawn={drawn}
+            held={held}
+            stage={stage}
+            split={open && scene.items.length >= CROWDED_FROM}
+          />
           {children}
           {!open && <View style={styles.edges} />}
         </Screen>
