@@ -9,7 +9,7 @@ import { colors } from '@stickleaf/tokens';
 import type { Note } from '@stickleaf/types';
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import { composeArtwork, type Artwork, type Shape } from '../stickers/artwork';
-import { buildParagraph, NOTE_FONT_SIZE, wrapWidthFor } from './note-paragraph';
+import { buildParagraph, NOTE_FONT_SIZE, wrap } from './note-paragraph';
 import type { Typefaces } from './note-typefaces';
 
 const EDGE = 5.5;
@@ -59,11 +59,8 @@ export function makeNoteArtwork(note: Note, typefaces: Typefaces, aspect?: numbe
 
   const ink = buildParagraph(note, typefaces);
   const edge = buildParagraph(note, typefaces, stroke);
-  if (aspect) {
-    const width = wrapWidthFor(ink, aspect);
-    ink.layout(width);
-    edge.layout(width);
-  }
+  wrap(ink, aspect);
+  edge.layout(ink.getMaxWidth());
   const backing = [...lineStrips(ink), ...emojiPatches(ink, note.text)];
 
   const artwork = composeArtwork(shapeOf(ink), (canvas) => {

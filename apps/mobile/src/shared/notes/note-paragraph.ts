@@ -15,6 +15,7 @@ const LINE_HEIGHT = 36;
 const WIDEST_LINE = 300;
 /** Words rarely fill their lines, so a block needs more room than its text alone. */
 const RAGGED_LINE_SLACK = 1.15;
+const BALANCE_PRECISION = 8;
 
 const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08FF]/u;
 
@@ -42,9 +43,26 @@ export function buildParagraph(note: Note, typefaces: Typefaces, paint?: SkPaint
   return paragraph;
 }
 
-/** The width at which the text wraps into a block of about this width-to-height ratio. */
-export function wrapWidthFor(paragraph: SkParagraph, aspect: number): number {
-  const area = paragraph.getMaxIntrinsicWidth() * LINE_HEIGHT;
+/** Narrows the paragraph as far as it goes without another line, so that no word stands alone. */
+function balanceLines(paragraph: SkParagraph, longestWord: number): void {
+  const height = paragraph.getHeight();
+  let [tooNarrow, fits] = [longestWord, paragraph.getMaxWidth()];
+  while (fits - tooNarrow > BALANCE_PRECISION) {
+    const width = (tooNarrow + fits) / 2;
+    paragraph.layout(width);
+    if (paragraph.getHeight() > height) tooNarrow = width;
+    else fits = width;
+  }
+  paragraph.layout(fits);
+}
+
+/** Wraps the text into even lines: with an `aspect`, into a block of about that width to height. */
+export function wrap(paragraph: SkParagraph, aspect?: number): void {
   const longestWord = Math.ceil(paragraph.getMinIntrinsicWidth()) + 1;
-  return Math.min(WIDEST_LINE, Math.max(longestWord, Math.sqrt(area * aspect) * RAGGED_LINE_SLACK));
+  if (aspect) {
+    const area = paragraph.getMaxIntrinsicWidth() * LINE_HEIGHT;
+    const suited = Math.sqrt(area * aspect) * RAGGED_LINE_SLACK;
+    paragraph.layout(Math.min(WIDEST_LINE, Math.max(longestWord, suited)));
+  }
+  if (paragraph.getLineMetrics().length > 1) balanceLines(paragraph, longestWord);
 }
