@@ -4,6 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../controls/app-text';
 
 const ARROWS_WIDTH = 2 * touchTarget + space.md;
+/** How much further left than the arrows the Today button reaches. */
+const TODAY_BUTTON_OVERHANG = 68;
 /** "Wednesday", the longest title, fits beside the arrows at full size from this width up. */
 const FULL_SIZE_ROOM = 250;
 
@@ -40,7 +42,7 @@ export function ViewHeading({ label, title, variant }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   heading: { paddingLeft: space.lg, paddingRight: space.lg + ARROWS_WIDTH },
-  labelRow: { height: touchTarget, justifyContent: 'center' },
+  labelRow: { height: touchTarget, marginRight: TODAY_BUTTON_OVERHANG, justifyContent: 'center' },
   tightLabel: { letterSpacing: -0.4 },
   titleRow: { minHeight: 50, marginTop: -2, justifyContent: 'center' },
 });
