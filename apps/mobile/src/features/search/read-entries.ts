@@ -25,10 +25,9 @@ export async function readEntries(
   async function entriesOf(days: DayKey[]): Promise<SearchEntry[]> {
     const [pages] = await Promise.all([store.readPages(days), holidays.load(region, days)]);
     const years = holidays.years.getState();
-    return days.flatMap((day, index) => {
-      const page = pages[index];
-      return page?.length ? entriesOfDay(day, page, holidaysOn(years, region, day)) : [];
-    });
+    return days.flatMap((day, index) =>
+      entriesOfDay(day, pages[index] ?? [], holidaysOn(years, region, day)),
+    );
   }
 
   const recent = await entriesOf(
