@@ -40,6 +40,8 @@ test.describe('in Berlin, where the clocks go back in October', () => {
       await page.keyboard.press('Enter');
       await expect(diary.title).toContainText(`day${date} October 2025`);
     }
+    // The last page may still be sliding in.
+    await expect.poll(async () => (await diary.title.boundingBox()).x).toBe(0);
     await diary.press('31 October 2025');
     await expect(datesOf(page, 'October 2025')).toHaveText(dates);
   });
