@@ -9,6 +9,9 @@ async function start(): Promise<void> {
   await import('./register');
 }
 
-// Metro sends the isolation headers on every path but this one.
-if (location.pathname === '/') location.replace('/day/today');
+// A phone has no right button, so the app's gestures would take one for a finger.
+addEventListener('pointerdown', (event) => event.button !== 0 && event.stopPropagation(), true);
+
+// Metro sends the isolation headers on every path but this one. An unknown path opens today.
+if (location.pathname === '/') location.replace('/today');
 else void start();

@@ -107,6 +107,26 @@ test.describe('one sticker on today’s page', () => {
   });
 });
 
+test('on a crowded page the held item is drawn under the finger', async ({
+  diary,
+  fingers,
+  page,
+}) => {
+  const crowd = Array.from({ length: 30 }, (_, index) => ({
+    text: `${index}`,
+    x: index / 30,
+    y: 0.7,
+  }));
+  const violet = { text: 'mine', fontId: 'plain', colorHex: '#6A45A0', scale: 2 } as const;
+  await openJuly(diary, '/', { '2027-07-17': [violet, ...crowd] });
+  const violetOver = (locator) => expect.poll(() => shareOfColour(locator, violet.colorHex));
+  await violetOver(diary.button('mine')).toBeGreaterThan(0.05);
+  await fingers.down(CENTRE);
+  await fingers.moveTo([offset(CENTRE, 0, -180)]);
+  await violetOver(diary.button('mine')).toBe(0);
+  await violetOver(page.locator('body')).toBeGreaterThan(0.002);
+});
+
 test('layers swap with their neighbour, and stop at the top and bottom', async ({
   diary,
   page,

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createPhone, launch } from './support/launch';
 import { press, setAppState, settle, setUpScreenTests, type } from './support/user';
 
@@ -32,6 +33,25 @@ test.each([
 ])('a link to %s opens %s', async (route, name) => {
   await launch(await createPhone(), route);
   expect(screen.getAllByRole('heading')[0]).toHaveTextContent(name);
+});
+
+test('a drag that the system cancels with no last event is kept, and ends there', async () => {
+  const phone = await createPhone();
+  await launch(phone);
+  await addNote('hold on');
+  const manager = { begin() {}, activate() {}, fail() {} };
+  async function touch(handler, x, y) {
+    const event = { changedTouches: [{ id: 0, x, y }], numberOfTouches: 1 };
+    act(() => getByGestureTestId('page').handlers[handler](event, manager));
+    await settle();
+  }
+  await touch('onTouchesDown', 195, 422);
+  await touch('onTouchesMove', 195, 211);
+  await touch('onTouchesCancelled', 195, 211);
+  await touch('onTouchesMove', 100, 500);
+
+  const [[saved]] = await phone.store.readPages(['2027-07-04']);
+  expect(saved).toMatchObject({ x: 0.5, y: 0.25, scale: 1 });
 });
 
 test('a sticker and a note show in every view, in search, and after a relaunch', async () => {

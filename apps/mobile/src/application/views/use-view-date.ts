@@ -1,20 +1,18 @@
 import { isDayKey, type DayKey } from '@stickleaf/types';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useCallback, useEffect } from 'react';
-import { useToday } from '../../shared/journal/use-journal';
+import { useCallback, useMemo } from 'react';
+import { useServices } from '../../shared/services';
 import { viewPath } from './views';
 
 /** The date in this view's route, and its setter. A bad date means today. */
 export function useViewDate(): [DayKey, (day: DayKey) => void] {
   const { date } = useLocalSearchParams();
   const navigation = useNavigation<{ setParams(params: { date: DayKey }): void }>();
-  const today = useToday();
+  const { state } = useServices().journal;
   // Changing params keeps the screen and its canvases; navigating would stack one per date.
   const setDate = useCallback((day: DayKey) => navigation.setParams({ date: day }), [navigation]);
-  const day = isDayKey(date) ? date : today;
-  useEffect(() => {
-    if (day !== date) setDate(day);
-  }, [day, date, setDate]);
+  // Today is read once, so that midnight can't turn the page under an edit.
+  const day = useMemo(() => (isDayKey(date) ? date : state.getState().today), [date, state]);
   return [day, setDate];
 }
 

@@ -1,3 +1,4 @@
+import { touchTarget } from '@stickleaf/tokens';
 import { timeOfTimestamp, type Pose } from '@stickleaf/types';
 import { memo, type KeyboardEvent, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -62,8 +63,19 @@ export const PlacementTarget = memo(function PlacementTarget(props: Props): Reac
         { left: centre.x - width / 2, top: centre.y - height / 2, width, height },
         { transform: [{ rotate: `${pose.rotation.toFixed(4)}rad` }] },
       ]}
-    />
+    >
+      {Math.min(width, height) < touchTarget && <View collapsable={false} style={styles.widened} />}
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ target: { position: 'absolute', cursor: 'pointer' } });
+const styles = StyleSheet.create({
+  target: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    cursor: 'pointer',
+  },
+  // Keeps a tap just beside a small item from pressing the date beneath it.
+  widened: { width: '100%', height: '100%', minWidth: touchTarget, minHeight: touchTarget },
+});

@@ -19,6 +19,7 @@ export interface PageScroll {
 export function usePageScroll(openNumber: number, onTurn: (to: number) => void): PageScroll {
   const position = useSharedValue(openNumber);
   const resting = useSharedValue(openNumber);
+  const caughtAt = useSharedValue<number | null>(null);
 
   useLayoutEffect(() => {
     const jump = Math.abs(resting.get() - openNumber);
@@ -35,12 +36,15 @@ export function usePageScroll(openNumber: number, onTurn: (to: number) => void):
     },
     dragBy: (pageWidths) => {
       'worklet';
-      position.set(resting.get() - clamp(pageWidths, -1, 1));
+      const from = caughtAt.get() ?? position.get();
+      caughtAt.set(from);
+      position.set(clamp(from - pageWidths, resting.get() - 1, resting.get() + 1));
     },
     release: (direction) => {
       'worklet';
       const target = resting.get() + direction;
       resting.set(target);
+      caughtAt.set(null);
       position.set(withTiming(target, SLIDE));
       if (direction !== 0) scheduleOnRN(onTurn, target);
     },

@@ -34,7 +34,8 @@ export function midpointOf([from, to]: Span): Point {
   return { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
 }
 
-function stretchedLike(pose: Pose, before: Span, now: Span, stage: Stage): Pose {
+/** Scales and turns an item where it lies, as much as the span has grown and turned. */
+export function stretchedLike(pose: Pose, before: Span, now: Span, stage: Stage): Pose {
   const factor = distance(now[0], now[1]) / Math.max(1, distance(before[0], before[1]));
   return scaledAndTurned(pose, factor, directionOf(now) - directionOf(before), stage);
 }

@@ -1,60 +1,40 @@
 'worklet';
 
-import type { Point, Pose } from '@stickleaf/types';
+import type { Pose } from '@stickleaf/types';
 import { difference, distance } from '../../../shared/stickers/plane.worklet';
-import { handlePoint } from './frame.worklet';
-import { itemToDrag } from './hit-test.worklet';
-import { followHandle, followPinch, midpointOf, movedBy } from './poses.worklet';
-import type { Area, PosedShape, Stage } from './stage';
-
-const TAP_SLOP = 6;
-/** A flick covers this many points sideways within this long of landing. */
-const FLICK_DISTANCE = 44;
-const FLICK_MS = 200;
-
-export interface Finger extends Point {
-  id: number;
-}
-
-/** What the fingers land on. */
-export interface Surface {
-  stage: Stage;
-  items: readonly PosedShape[];
-  selected: PosedShape | undefined;
-  handleArea: Area;
-  /** On an earlier page a flick turns the page even over an item, so browsing moves nothing. */
-  browsing: boolean;
-}
-
-/** One touch of the page, from the first finger down to the last one up. */
-export interface Stroke {
-  /** `maybeFlick` has left its spot, but it is too early to tell a flick from a drag. */
-  intent: 'tap' | 'maybeFlick' | 'turnPage' | 'moveItem' | 'nothing';
-  startedAt: number;
-  /** The item under the fingers, in the pose it had when they were at `anchors`. */
-  item: PosedShape | undefined;
-  byHandle: boolean;
-  anchors: Finger[];
-  fingers: Finger[];
-}
+import { handlePoint, isInFrame } from './frame.worklet';
+import { itemAt, itemToDrag } from './hit-test.worklet';
+import { DECISIVE_TRAVEL, intentOf, travelOf } from './intent.worklet';
+import { TRAIL_MS } from './page-turn.worklet';
+import { followHandle, followPinch, midpointOf, movedBy, stretchedLike } from './poses.worklet';
+import type { PosedShape, Stage } from './stage';
+import type { Finger, Stroke, Surface } from './stroke';
 
 export function beginStroke(finger: Finger, surface: Surface, now: number): Stroke {
   const { stage, items, selected, handleArea } = surface;
   const byHandle =
     selected !== undefined &&
     distance(finger, handlePoint(selected, stage, handleArea)) <= stage.touchTarget / 2;
-  const item = byHandle ? selected : itemToDrag(items, selected, finger, stage);
-  return { intent: 'tap', startedAt: now, item, byHandle, anchors: [finger], fingers: [finger] };
+  return {
+    intent: 'tap',
+    item: byHandle ? selected : itemToDrag(items, selected, finger, stage),
+    grip: byHandle ? 'handle' : 'direct',
+    anchors: [finger],
+    fingers: [finger],
+    startedAt: now,
+    trail: [{ x: finger.x, at: now }],
+  };
 }
 
-function poseUnderFingers({ anchors, fingers, byHandle }: Stroke, pose: Pose, stage: Stage): Pose {
+function poseUnderFingers({ anchors, fingers, grip }: Stroke, pose: Pose, stage: Stage): Pose {
   const [firstAnchor, secondAnchor] = anchors;
   const [first, second] = fingers;
   if (!firstAnchor || !first) return pose;
   if (secondAnchor && second) {
-    return followPinch(pose, [firstAnchor, secondAnchor], [first, second], stage);
+    const follow = grip === 'afar' ? stretchedLike : followPinch;
+    return follow(pose, [firstAnchor, secondAnchor], [first, second], stage);
   }
-  return byHandle
+  return grip === 'handle'
     ? followHandle(pose, firstAnchor, first, stage)
     : movedBy(pose, difference(firstAnchor, first), stage);
 }
@@ -69,44 +49,30 @@ export function heldItem(stroke: Stroke, stage: Stage): PosedShape | undefined {
 /** Measures afresh from here, so that nothing jumps when a finger lands or lifts. */
 function regrip(stroke: Stroke, fingers: Finger[], item: PosedShape | undefined): Stroke {
   const intent = item ? 'moveItem' : 'nothing';
-  return { ...stroke, intent, item, byHandle: false, anchors: fingers, fingers };
+  return { ...stroke, intent, item, grip: 'direct', anchors: fingers, fingers };
 }
 
-/** A second finger may land anywhere. Further fingers are ignored. */
+/** The item under or between two fingers, the selected one first. */
+function itemToPinch(first: Finger, second: Finger, surface: Surface): PosedShape | undefined {
+  const { stage, items, selected } = surface;
+  const spots = [first, second, midpointOf([first, second])];
+  if (selected && spots.some((spot) => isInFrame(selected, spot, stage))) return selected;
+  return spots.map((spot) => itemAt(items, spot, stage)).find((item) => item !== undefined);
+}
+
+/** A second finger may land anywhere, unless the page is well on its way. A third is ignored. */
 export function addFinger(stroke: Stroke, finger: Finger, surface: Surface): Stroke {
   const [first, second] = stroke.fingers;
-  if (!first || second || stroke.intent === 'turnPage') return stroke;
-  const { stage, items, selected } = surface;
-  const item =
-    heldItem(stroke, stage) ??
-    stroke.item ??
-    itemToDrag(items, selected, finger, stage) ??
-    itemToDrag(items, selected, midpointOf([first, finger]), stage) ??
-    selected;
-  return regrip(stroke, [first, finger], item);
+  const turning = stroke.intent === 'turnPage' && Math.abs(travelOf(stroke).x) >= DECISIVE_TRAVEL;
+  if (!first || second || turning) return stroke;
+  const item = heldItem(stroke, surface.stage) ?? itemToPinch(first, finger, surface);
+  const pinch = regrip(stroke, [first, finger], item ?? surface.selected);
+  return item ? pinch : { ...pinch, grip: 'afar' };
 }
 
 /** For when one of two fingers lifts. */
 export function keepFinger(stroke: Stroke, finger: Finger, stage: Stage): Stroke {
   return regrip(stroke, [finger], heldItem(stroke, stage));
-}
-
-export function travelOf({ anchors: [anchor], fingers: [finger] }: Stroke): Point {
-  return anchor && finger ? difference(anchor, finger) : { x: 0, y: 0 };
-}
-
-function intentOf(stroke: Stroke, surface: Surface, now: number): Stroke['intent'] {
-  if (stroke.intent !== 'tap' && stroke.intent !== 'maybeFlick') return stroke.intent;
-  const { x, y } = travelOf(stroke);
-  if (Math.hypot(x, y) <= TAP_SLOP) return stroke.intent;
-  if (!stroke.item) return 'turnPage';
-  const mayBeFlick =
-    surface.browsing &&
-    stroke.item.id !== surface.selected?.id &&
-    now - stroke.startedAt <= FLICK_MS &&
-    Math.abs(x) > 1.5 * Math.abs(y);
-  if (!mayBeFlick) return 'moveItem';
-  return Math.abs(x) >= FLICK_DISTANCE ? 'turnPage' : 'maybeFlick';
 }
 
 export function moveFingers(
@@ -118,6 +84,8 @@ export function moveFingers(
   const fingers = stroke.fingers.map(
     (finger) => moved.find(({ id }) => id === finger.id) ?? finger,
   );
-  const next = { ...stroke, fingers };
+  const trail = stroke.trail.filter(({ at }) => now - at <= TRAIL_MS);
+  if (fingers[0]) trail.push({ x: fingers[0].x, at: now });
+  const next = { ...stroke, fingers, trail };
   return { ...next, intent: intentOf(next, surface, now) };
 }

@@ -91,6 +91,43 @@ describe('a stroke', () => {
     expect(heldItem(stroke, stage).id).toBe('a');
   });
 
+  test('still pinches when the first finger has slid a little on paper', () => {
+    const stroke = addFinger(
+      dragged(finger(90, 400), finger(80, 400)),
+      finger(200, 400, 1),
+      surface,
+    );
+    expect(heldItem(stroke, stage).id).toBe('a');
+  });
+
+  test('pinches the selected item, not the one that the first finger found beneath it', () => {
+    const note = item('note', square, { scale: 0.3 });
+    const layered = surfaceOf([sticker, note], { selected: note });
+    const stroke = addFinger(
+      beginStroke(finger(140, 400), layered, 0),
+      finger(200, 400, 1),
+      layered,
+    );
+    expect(heldItem(stroke, stage).id).toBe('note');
+  });
+
+  test('pinches the selected item in place from distant paper', () => {
+    const selected = surfaceOf([sticker], { selected: sticker });
+    const pinch = addFinger(
+      beginStroke(finger(50, 200), selected, 0),
+      finger(100, 200, 1),
+      selected,
+    );
+    const stroke = moveFingers(pinch, [finger(150, 200, 1)], selected, 50);
+    expect(poseOf(stroke)).toEqual(near({ ...centred, scale: 2 }));
+  });
+
+  test('that flicks on an arc over an earlier page moves nothing', () => {
+    const earlier = surfaceOf([sticker], { browsing: true });
+    const setOff = dragged(finger(200, 400), finger(210, 386), earlier, 20);
+    expect(moveFingers(setOff, [finger(370, 380)], earlier, 60).intent).toBe('turnPage');
+  });
+
   test('on the handle scales and turns about the centre', () => {
     const selected = surfaceOf([sticker], { selected: sticker });
     const stroke = dragged(finger(286, 314), finger(243, 443), selected);
@@ -127,11 +164,42 @@ describe('a pinch', () => {
   });
 });
 
-test('a swipe turns the page when it is far or quick', () => {
-  expect(turnDirection(-150, 2000, 400)).toBe(1);
-  expect(turnDirection(50, 100, 400)).toBe(-1);
-  expect(turnDirection(50, 1000, 400)).toBe(0);
-  expect(turnDirection(10, 10, 400)).toBe(0);
+test.each([
+  ['far and slow', [[-150, 0, 2000]], 1],
+  ['short and quick', [[50, 0, 80]], -1],
+  ['short and slow', [[50, 0, 1000]], 0],
+  ['a twitch', [[10, 0, 10]], 0],
+  [
+    'a flick after a rest',
+    [
+      [10, 0, 600],
+      [90, 0, 660],
+    ],
+    -1,
+  ],
+  [
+    'a peek, flung back',
+    [
+      [320, 0, 500],
+      [110, 0, 600],
+    ],
+    0,
+  ],
+  [
+    'mostly upwards',
+    [
+      [5, -50, 30],
+      [60, -450, 150],
+    ],
+    0,
+  ],
+])('a swipe that is %s', (_, moves, direction) => {
+  const blank = surfaceOf([]);
+  const stroke = moves.reduce(
+    (last, [x, y, at]) => moveFingers(last, [finger(x, y)], blank, at),
+    beginStroke(finger(0, 0), blank, 0),
+  );
+  expect(turnDirection(stroke, moves.at(-1)[2], page.width)).toBe(direction);
 });
 
 describe('wherever an item is dropped', () => {

@@ -1,22 +1,16 @@
 import type { Pose } from '@stickleaf/types';
+import { useEffect } from 'react';
 import { Gesture, type ManualGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Scene } from '../use-scene';
 import type { PageScroll } from '../use-page-scroll';
 import { itemAt } from './hit-test.worklet';
+import { travelOf } from './intent.worklet';
 import { turnDirection } from './page-turn.worklet';
 import { withinReach } from './poses.worklet';
-import {
-  addFinger,
-  beginStroke,
-  heldItem,
-  keepFinger,
-  moveFingers,
-  travelOf,
-  type Stroke,
-  type Surface,
-} from './stroke.worklet';
+import type { Stroke, Surface } from './stroke';
+import { addFinger, beginStroke, heldItem, keepFinger, moveFingers } from './stroke.worklet';
 
 interface Options extends Omit<Surface, 'items' | 'selected'> {
   scene: Scene;
@@ -34,9 +28,18 @@ interface Options extends Omit<Surface, 'items' | 'selected'> {
  */
 export function usePageGesture(options: Options): ManualGesture {
   const { stage, handleArea, browsing, selectedId, writable, onTap, onGrab, onDrop } = options;
-  const { drawn, held } = options.scene;
+  const { day, drawn, held } = options.scene;
   const { isLeaving, dragBy, release } = options.scroll;
   const stroke = useSharedValue<Stroke | null>(null);
+
+  // If the page is changed by other means in the middle of a drag, the item goes back.
+  useEffect(
+    () => () => {
+      if (stroke.get()?.item) stroke.set(null);
+      held.set(null);
+    },
+    [day, stroke, held],
+  );
 
   const readSurface = (): Surface => {
     'worklet';
@@ -47,18 +50,20 @@ export function usePageGesture(options: Options): ManualGesture {
 
   const show = (next: Stroke): void => {
     'worklet';
+    if (next.intent === 'turnPage') dragBy(travelOf(next).x / stage.width);
+    else if (stroke.get()?.intent === 'turnPage') release(0);
     stroke.set(next);
     const item = heldItem(next, stage);
-    if (item) {
-      if (!held.get()) scheduleOnRN(onGrab, item.id);
-      held.set({ ...item, handle: next.byHandle ? next.fingers[0] : undefined });
-    } else if (next.intent === 'turnPage') {
-      dragBy(travelOf(next).x / stage.width);
-    }
+    if (!item) return;
+    if (!held.get()) scheduleOnRN(onGrab, item.id);
+    held.set({ ...item, handle: next.grip === 'handle' ? next.fingers[0] : undefined });
   };
 
-  const finish = (last: Stroke, cancelled: boolean): void => {
+  /** A stroke that the system took away keeps its move, but neither taps nor turns the page. */
+  const finish = (ending: 'lifted' | 'cancelled'): void => {
     'worklet';
+    const last = stroke.get();
+    if (!last) return;
     stroke.set(null);
     const item = heldItem(last, stage);
     const [spot] = last.anchors;
@@ -68,46 +73,48 @@ export function usePageGesture(options: Options): ManualGesture {
       held.set(null);
       scheduleOnRN(onDrop, item.id, pose);
     } else if (last.intent !== 'tap') {
-      const travel = cancelled || last.intent === 'nothing' ? 0 : travelOf(last).x;
-      release(turnDirection(travel, Date.now() - last.startedAt, stage.width));
-    } else if (spot && !cancelled) {
+      release(ending === 'lifted' ? turnDirection(last, Date.now(), stage.width) : 0);
+    } else if (spot && ending === 'lifted') {
       scheduleOnRN(onTap, itemAt(readSurface().items, spot, stage)?.id ?? null);
     }
   };
 
-  return Gesture.Manual()
-    .onTouchesDown(({ changedTouches }, manager) => {
-      if (!stroke.get()) manager.begin();
-      for (const finger of changedTouches) {
+  return (
+    Gesture.Manual()
+      .withTestId('page')
+      .onTouchesDown(({ changedTouches, numberOfTouches }, manager) => {
+        if (numberOfTouches === changedTouches.length) {
+          finish('cancelled');
+          manager.begin();
+        }
+        for (const finger of changedTouches) {
+          const current = stroke.get();
+          if (current) show(addFinger(current, finger, readSurface()));
+          else show(beginStroke(finger, readSurface(), Date.now()));
+        }
+      })
+      .onTouchesMove(({ changedTouches }, manager) => {
         const current = stroke.get();
-        const surface = readSurface();
-        show(
-          current ? addFinger(current, finger, surface) : beginStroke(finger, surface, Date.now()),
-        );
-      }
-    })
-    .onTouchesMove(({ changedTouches }, manager) => {
-      const current = stroke.get();
-      if (!current) return;
-      const next = moveFingers(current, changedTouches, readSurface(), Date.now());
-      show(next);
-      // A tap never activates the gesture, so that the date under it can still be pressed.
-      if (next.intent !== 'tap') manager.activate();
-    })
-    .onTouchesUp(({ changedTouches, numberOfTouches }, manager) => {
-      const current = stroke.get();
-      if (current) {
-        const staying = current.fingers.filter(({ id }) =>
-          changedTouches.every((up) => up.id !== id),
-        );
-        if (!staying[0]) finish(current, false);
-        else if (staying.length < current.fingers.length)
-          show(keepFinger(current, staying[0], stage));
-      }
-      if (numberOfTouches === 0) manager.fail();
-    })
-    .onFinalize(() => {
-      const interrupted = stroke.get();
-      if (interrupted) finish(interrupted, true);
-    });
+        if (!current) return;
+        const next = moveFingers(current, changedTouches, readSurface(), Date.now());
+        show(next);
+        // A tap never activates the gesture, so that the date under it can still be pressed.
+        if (next.intent !== 'tap') manager.activate();
+      })
+      .onTouchesUp(({ changedTouches, numberOfTouches }, manager) => {
+        const current = stroke.get();
+        const [kept, alsoKept] =
+          current?.fingers.filter(({ id }) => changedTouches.every((up) => up.id !== id)) ?? [];
+        if (!kept) finish('lifted');
+        else if (!alsoKept && current?.fingers.length === 2) show(keepFinger(current, kept, stage));
+        if (numberOfTouches === 0) manager.fail();
+      })
+      // iOS doesn't finalize a manual gesture whose touches it takes, as for the home swipe.
+      .onTouchesCancelled((_, manager) => {
+        if (!stroke.get()) return;
+        finish('cancelled');
+        manager.fail();
+      })
+      .onFinalize(() => finish('cancelled'))
+  );
 }
