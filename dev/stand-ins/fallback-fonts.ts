@@ -4,6 +4,8 @@ import hebrew from '@fontsource/noto-sans-hebrew/files/noto-sans-hebrew-hebrew-5
 import japanese from '@fontsource/noto-sans-jp/files/noto-sans-jp-japanese-500-normal.woff2';
 import korean from '@fontsource/noto-sans-kr/files/noto-sans-kr-korean-500-normal.woff2';
 import simplified from '@fontsource/noto-sans-sc/files/noto-sans-sc-chinese-simplified-500-normal.woff2';
+import moreSymbols from '@fontsource/noto-sans-symbols-2/files/noto-sans-symbols-2-symbols-400-normal.woff2';
+import symbols from '@fontsource/noto-sans-symbols/files/noto-sans-symbols-symbols-500-normal.woff2';
 import traditional from '@fontsource/noto-sans-tc/files/noto-sans-tc-chinese-traditional-500-normal.woff2';
 import thai from '@fontsource/noto-sans-thai/files/noto-sans-thai-thai-500-normal.woff2';
 import cyrillic from '@fontsource/noto-sans/files/noto-sans-cyrillic-500-normal.woff2';
@@ -26,8 +28,8 @@ const FONTS_BY_SCRIPT: [RegExp, Record<string, number>][] = [
   [/\p{Script=Thai}/u, { thai }],
   [/\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20E3/u, { emoji }],
   [/\p{Script=Hangul}/u, { korean }],
-  // The Japanese font also has the common arrows, stars and other symbols.
-  [/[\u2100-\u27BF\u3000-\u30FF\uFF00-\uFFEF]/u, { japanese }],
+  [/[\u2100-\u2BFF]/u, { symbols, moreSymbols }],
+  [/[\u3000-\u30FF\uFF00-\uFFEF]/u, { japanese }],
   [/\p{Script=Han}/u, { simplified, traditional, japanese }],
 ];
 

@@ -15,14 +15,23 @@ test('an emoji or a composed syllable counts as one character', async ({ diary, 
   await expect(field).toHaveValue(`${LETTERS}👨‍👩‍👧`);
   await expect(page.getByText('60/60')).toBeVisible();
 
-  await field.fill(LETTERS);
   const keyboard = await page.context().newCDPSession(page);
-  for (const text of ['ㅎ', '하', '한']) {
-    await keyboard.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 });
+  async function compose(...stages) {
+    for (const text of stages) {
+      const caret = { selectionStart: text.length, selectionEnd: text.length };
+      await keyboard.send('Input.imeSetComposition', { text, ...caret });
+    }
+    await keyboard.send('Input.insertText', { text: stages.at(-1) });
   }
-  await keyboard.send('Input.insertText', { text: '한' });
+  await field.fill(LETTERS);
+  await compose('ㅎ', '하', '한');
+  await compose('ㄱ', '그', '글');
   await expect(field).toHaveValue(`${LETTERS}한`);
   await expect(page.getByText('60/60')).toBeVisible();
+
+  await field.fill(LETTERS.slice(1));
+  await compose('zh', 'zhong', 'zhong guo', '中国');
+  await expect(field).toHaveValue(`${LETTERS.slice(1)}中国`);
 });
 
 test('typing into the middle of a full text keeps its end and the caret', async ({
@@ -39,7 +48,7 @@ test('typing into the middle of a full text keeps its end and the caret', async 
 });
 
 test('text is trimmed, never saved empty, and reopens for editing', async ({ diary, page }) => {
-  await diary.addNote('   ');
+  await diary.addNote(' \u200B ');
   await expect(diary.placements).toHaveCount(0);
   await diary.addNote('  <b>tea</b> & cake ');
   await expect(diary.placements).toHaveAttribute('aria-label', '<b>tea</b> & cake');
@@ -77,7 +86,7 @@ test('emoji and other scripts draw as themselves', async ({ diary, page }) => {
     // Two letters that no font has would both draw as the same box.
     await expect(image, text).not.toHaveAttribute('src', before);
   };
-  for (const pair of ['这们', 'あカ', '한글', 'ЖЯ', 'λΩ', 'عش', 'שא', 'कम', 'กน']) {
+  for (const pair of ['这们', 'あカ', '한글', 'ЖЯ', 'λΩ', 'عش', 'שא', 'कम', 'กน', '★♡', '→♪']) {
     for (const letter of pair) await drawn(letter);
   }
   await drawn('🟦');

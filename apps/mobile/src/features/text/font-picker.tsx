@@ -1,23 +1,24 @@
 import { colors, noteFonts, radius, space, touchTarget } from '@stickleaf/tokens';
 import { FONT_IDS, type FontId } from '@stickleaf/types';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../shared/controls/app-text';
 import { Tappable } from '../../shared/controls/tappable';
 import { surfaces } from '../../shared/layout/surfaces';
-import { ChoiceGroup } from './choice-group';
 
 interface Props {
   chosen: FontId;
+  /** Squeezes all six into one row. */
   oneRow: boolean;
   onChoose(fontId: FontId): void;
 }
 
 export function FontPicker({ chosen, oneRow, onChoose }: Props): ReactNode {
   return (
-    <ChoiceGroup label="Font" oneRow={oneRow} gap={space.sm}>
+    <View role="radiogroup" aria-label="Font" style={oneRow ? styles.row : styles.grid}>
       {FONT_IDS.map((id) => {
         const { name, family, size } = noteFonts[id];
+        const fontSize = oneRow ? 12 * Math.max(1, size) : 16 * size;
         return (
           <Tappable
             key={id}
@@ -31,19 +32,26 @@ export function FontPicker({ chosen, oneRow, onChoose }: Props): ReactNode {
               id === chosen && styles.chosen,
             ]}
           >
-            <AppText fitted style={[styles.name, { fontFamily: family, fontSize: 16 * size }]}>
+            <AppText fitted centered style={{ fontFamily: family, fontSize, lineHeight: 30 }}>
               {name}
             </AppText>
           </Tappable>
         );
       })}
-    </ChoiceGroup>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { minWidth: 76, height: touchTarget, justifyContent: 'center', borderRadius: radius.soft },
-  third: { flexBasis: '30%', flexGrow: 1 },
+  row: { flexDirection: 'row', gap: 2, paddingHorizontal: space.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingHorizontal: space.lg },
+  chip: {
+    flexBasis: 0,
+    flexGrow: 1,
+    height: touchTarget,
+    justifyContent: 'center',
+    borderRadius: radius.soft,
+  },
+  third: { flexBasis: '30%' },
   chosen: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.wash },
-  name: { lineHeight: 30, textAlign: 'center' },
 });

@@ -1,39 +1,68 @@
-import { colors, inks, radius, touchTarget } from '@stickleaf/tokens';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { colors, inks, radius, space, touchTarget } from '@stickleaf/tokens';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Tappable } from '../../shared/controls/tappable';
-import { ChoiceGroup } from './choice-group';
+
+const MARGIN = space.md;
 
 interface Props {
   chosen: string;
+  width: number;
+  /** One row that scrolls sideways, in place of two. */
   oneRow: boolean;
   onChoose(colorHex: string): void;
 }
 
-export function InkPicker({ chosen, oneRow, onChoose }: Props): ReactNode {
+/** A row ends on half a swatch, which shows that there are more. */
+function slotWidth(width: number, oneRow: boolean): number {
+  if (!oneRow) return Math.floor((width - 2 * MARGIN) / (inks.length / 2));
+  const room = width - MARGIN;
+  return room / (Math.floor(room / touchTarget - 0.5) + 0.5);
+}
+
+export function InkPicker({ chosen, width, oneRow, onChoose }: Props): ReactNode {
+  const strip = useRef<ScrollView>(null);
+  const slot = slotWidth(width, oneRow);
+  const chosenAt = MARGIN + slot * (inks.findIndex(({ hex }) => hex === chosen) + 0.5);
   return (
-    <ChoiceGroup label="Colour" oneRow={oneRow} gap={0}>
-      {inks.map(({ name, hex }) => (
-        <Tappable
-          key={hex}
-          role="radio"
-          aria-label={name}
-          aria-checked={hex === chosen}
-          onPress={() => onChoose(hex)}
-          style={[styles.target, !oneRow && styles.fifth]}
-        >
-          <View style={[styles.ring, hex === chosen && styles.chosen]}>
-            <View style={[styles.swatch, { backgroundColor: hex }]} />
-          </View>
-        </Tappable>
-      ))}
-    </ChoiceGroup>
+    <ScrollView
+      ref={strip}
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() =>
+        strip.current?.scrollTo({ x: chosenAt - width / 2, animated: false })
+      }
+      style={styles.strip}
+    >
+      <View
+        role="radiogroup"
+        aria-label="Colour"
+        style={[styles.inks, !oneRow && { width, flexWrap: 'wrap' }]}
+      >
+        {inks.map(({ name, hex }) => (
+          <Tappable
+            key={hex}
+            role="radio"
+            aria-label={name}
+            aria-checked={hex === chosen}
+            onPress={() => onChoose(hex)}
+            style={[styles.target, { width: slot }]}
+          >
+            <View style={[styles.ring, hex === chosen && styles.chosen]}>
+              <View style={[styles.swatch, { backgroundColor: hex }]} />
+            </View>
+          </Tappable>
+        ))}
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { width: 46, height: touchTarget, alignItems: 'center', justifyContent: 'center' },
-  fifth: { flexBasis: '18%', flexGrow: 1 },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  inks: { flexDirection: 'row', paddingHorizontal: MARGIN },
+  target: { height: touchTarget, alignItems: 'center', justifyContent: 'center' },
   ring: { borderWidth: 2, borderColor: 'transparent', borderRadius: radius.pill },
   chosen: { borderColor: colors.text },
   swatch: {

@@ -1,4 +1,4 @@
-import { limitEdit } from './limit-edit';
+import { limitEdit, mayBeSpelling } from './limit-edit';
 
 const letters = (count) => 'abcdefghij'.repeat(8).slice(0, count);
 
@@ -31,6 +31,22 @@ test('a Korean syllable can be composed in the last place', () => {
 test('typing into the middle of a full text keeps its end, and the caret stays', () => {
   const full = letters(60);
   expect(limitEdit(full, `${full.slice(0, 5)}X${full.slice(5)}`)).toEqual({ text: full, caret: 5 });
+});
+
+test('a paste over everything is cut at its own end, even if it ends as the old text did', () => {
+  const old = 'Beach today.';
+  expect(limitEdit(old, `${letters(70)} today.`, old.length).text).toBe(letters(60));
+});
+
+test('one character can’t hold an endless stack of accents', () => {
+  expect(limitEdit('', `e${'\u0301'.repeat(20_000)}`).text).toHaveLength(16);
+});
+
+test('only keystrokes in Chinese or Japanese may be a word being spelled out', () => {
+  const chinese = '天'.repeat(57);
+  expect(mayBeSpelling(`${chinese}zho`, `${chinese}zhon`)).toBe(true);
+  expect(mayBeSpelling(chinese, chinese + letters(10))).toBe(false);
+  expect(mayBeSpelling(letters(60), letters(61))).toBe(false);
 });
 
 test('a paste into the middle takes only the room that is left', () => {

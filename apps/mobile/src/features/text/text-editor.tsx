@@ -7,6 +7,8 @@ import { askToConfirm } from '../../shared/feedback/feedback';
 import { Overlay } from '../../shared/layout/overlay';
 import { Screen } from '../../shared/layout/screen';
 import { useMeasuredSize } from '../../shared/layout/use-measured-size';
+import { useScreenEdges } from '../../shared/layout/use-screen-edges';
+import { isBlank } from '../../shared/notes/is-blank';
 import { useOneAtATime } from '../../shared/use-one-at-a-time';
 import { FontPicker } from './font-picker';
 import { InkPicker } from './ink-picker';
@@ -14,7 +16,8 @@ import { NoteField } from './note-field';
 import { NotePreview } from './note-preview';
 
 const BLANK_NOTE: Note = { text: '', fontId: 'hand', colorHex: inks[0].hex };
-const ROOMY_FROM_HEIGHT = 470;
+/** As the keyboard takes more of the height, first the colours and then the fonts give up a row. */
+const TWO_ROWS_FROM = { inks: 545, fonts: 370 };
 
 interface Props {
   /** The note to edit. Without one, the editor starts a new note. */
@@ -31,10 +34,11 @@ export function TextEditor({ initial = BLANK_NOTE, onDone, onCancel }: Props): R
   const [room, onLayout] = useMeasuredSize();
   const [runAlone] = useOneAtATime();
   const note = { text, fontId, colorHex };
-  const cramped = room !== null && room.height < ROOMY_FROM_HEIGHT;
+  const height = (room?.height ?? Infinity) - useScreenEdges().top;
+  const cramped = height < TWO_ROWS_FROM.inks;
 
   function finish(): void {
-    if (!text.trim() && initial === BLANK_NOTE) onCancel();
+    if (isBlank(text) && initial === BLANK_NOTE) onCancel();
     else void runAlone(() => onDone(note));
   }
 
@@ -62,8 +66,10 @@ export function TextEditor({ initial = BLANK_NOTE, onDone, onCancel }: Props): R
         <View style={styles.field}>
           <NoteField text={text} onChange={setText} onSubmit={finish} />
         </View>
-        <FontPicker chosen={fontId} oneRow={cramped} onChoose={setFontId} />
-        <InkPicker chosen={colorHex} oneRow={cramped} onChoose={setColorHex} />
+        <FontPicker chosen={fontId} oneRow={height < TWO_ROWS_FROM.fonts} onChoose={setFontId} />
+        {room && (
+          <InkPicker chosen={colorHex} width={room.width} oneRow={cramped} onChoose={setColorHex} />
+        )}
       </Screen>
     </Overlay>
   );
@@ -72,7 +78,7 @@ export function TextEditor({ initial = BLANK_NOTE, onDone, onCancel }: Props): R
 const styles = StyleSheet.create({
   behindKeyboard: { backgroundColor: colors.page },
   roomy: { gap: space.md },
-  cramped: { gap: 6, paddingBottom: space.xs },
+  cramped: { gap: space.sm, paddingBottom: space.xs },
   bar: {
     flexDirection: 'row',
     justifyContent: 'space-between',

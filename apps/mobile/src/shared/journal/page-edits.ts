@@ -8,6 +8,7 @@ import {
   type Timestamp,
 } from '@stickleaf/types';
 import { clamp } from '../stickers/plane.worklet';
+import { isBlank } from '../notes/is-blank';
 import type { Page } from './journal';
 
 // An edit that changes nothing gives back the page it was handed.
@@ -33,7 +34,7 @@ function onTopOf(page: Page, item: NewItem): NewItem & Pose & Pick<Placement, 'z
 }
 
 function trimmed({ text, fontId, colorHex }: Note): Note | null {
-  return text.trim() ? { text: text.trim(), fontId, colorHex } : null;
+  return isBlank(text) ? null : { text: text.trim(), fontId, colorHex };
 }
 
 function update(

@@ -26,6 +26,15 @@ function lineStrips(paragraph: SkParagraph): SkRect[] {
     .map(({ left, width, baseline }) => ({ x: left, y: baseline + 1 - height, width, height }));
 }
 
+/** A band between each two lines joins them too. */
+function lineBridges(strips: SkRect[]): SkRect[] {
+  return strips.slice(1).map((lower, index) => {
+    const upper = strips[index] ?? lower;
+    const { x, width } = upper.width < lower.width ? upper : lower;
+    return { x, y: upper.y, width, height: lower.y + lower.height - upper.y };
+  });
+}
+
 /** Colour glyphs take no stroke, so each gets a white patch for its edge. */
 function emojiPatches(paragraph: SkParagraph, text: string): SkRect[] {
   return [...graphemeSegments(text)]
@@ -61,7 +70,8 @@ export function makeNoteArtwork(note: Note, typefaces: Typefaces, aspect?: numbe
   const edge = buildParagraph(note, typefaces, stroke);
   wrap(ink, aspect);
   edge.layout(ink.getMaxWidth());
-  const backing = [...lineStrips(ink), ...emojiPatches(ink, note.text)];
+  const strips = lineStrips(ink);
+  const backing = [...strips, ...lineBridges(strips), ...emojiPatches(ink, note.text)];
 
   const artwork = composeArtwork(shapeOf(ink), (canvas) => {
     canvas.translate(-ink.getMaxWidth() / 2, -ink.getHeight() / 2);

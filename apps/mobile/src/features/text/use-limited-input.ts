@@ -1,0 +1,51 @@
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
+import { limitEdit, mayBeSpelling } from './limit-edit';
+
+type LimitedInput = Pick<
+  TextInputProps,
+  'value' | 'selection' | 'onChange' | 'onSelectionChange'
+> & {
+  ref: RefObject<TextInput | null>;
+};
+
+/**
+ * Props that hold a text input to the limit. `maxLength` is no use: it counts UTF-16 units, and
+ * cuts into a word that the keyboard is still composing.
+ */
+export function useLimitedInput(text: string, onText: (text: string) => void): LimitedInput {
+  const ref = useRef<TextInput>(null);
+  const selectedUpTo = useRef(0);
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
+  // The field may run over while a word is composed. The note itself never does.
+  const [composed, setComposed] = useState<string>();
+
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const element = ref.current as unknown as EventTarget;
+    element.addEventListener('compositionend', () => setComposed(undefined));
+  }, []);
+
+  return {
+    ref,
+    value: composed ?? text,
+    selection,
+    onChange({ nativeEvent }) {
+      const edited = nativeEvent.text;
+      const composing =
+        'isComposing' in nativeEvent
+          ? nativeEvent.isComposing
+          : mayBeSpelling(composed ?? text, edited);
+      const { text: allowed, caret } = limitEdit(text, edited, selectedUpTo.current);
+      selectedUpTo.current = 0;
+      setComposed(composing ? edited : undefined);
+      setSelection(composing || caret === undefined ? undefined : { start: caret, end: caret });
+      onText(allowed);
+    },
+    onSelectionChange({ nativeEvent }) {
+      const { start, end } = nativeEvent.selection;
+      selectedUpTo.current = start < end ? end : 0;
+      setSelection(undefined);
+    },
+  };
+}
