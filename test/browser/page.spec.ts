@@ -127,6 +127,16 @@ test('on a crowded page the held item is drawn under the finger', async ({
   await violetOver(page.locator('body')).toBeGreaterThan(0.002);
 });
 
+test('the bar takes no tap that was meant for the item beneath it', async ({ diary, fingers }) => {
+  await openJuly(diary, '/', {
+    '2027-07-17': [{ text: 'wall to wall '.repeat(4).trim(), fontId: 'type', scale: 4, y: 0.49 }],
+  });
+  await diary.placements.waitFor();
+  await fingers.tap({ x: 300, y: 645 });
+  await diary.press('Edit text');
+  await expect(diary.placements).toHaveCount(1);
+});
+
 test('layers swap with their neighbour, and stop at the top and bottom', async ({
   diary,
   page,

@@ -34,7 +34,7 @@ export function OnThisDayTab({ today, onOpen }: Props): ReactNode {
   const year = formatDay(day, 'YYYY');
   return (
     <Tappable onPress={() => onOpen(day)} style={[surfaces.card, styles.tab]}>
-      <View style={styles.cover}>
+      <View aria-hidden style={styles.cover}>
         <PageCover page={page} box={COVER} />
       </View>
       <View>

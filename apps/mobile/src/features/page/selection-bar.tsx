@@ -1,6 +1,6 @@
 import { radius, space } from '@stickleaf/tokens';
 import type { Placement } from '@stickleaf/types';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../shared/controls/app-text';
 import { Icon, type IconName } from '../../shared/controls/icon';
@@ -12,6 +12,7 @@ import { Appear } from '../../shared/layout/appear';
 import { surfaces } from '../../shared/layout/surfaces';
 import { useServices } from '../../shared/services';
 import { SELECTION_BAR_HEIGHT } from './page-layout';
+import { DOUBLE_TAP_MS } from './use-double-tap';
 
 interface ActionProps {
   icon: IconName;
@@ -32,6 +33,16 @@ function Action({ icon, label, color, ...press }: ActionProps): ReactNode {
   );
 }
 
+/** The bar can appear under a finger, so it lets that tap, or double tap, go by. */
+function useIsSettled(top: number): boolean {
+  const [settledAt, setSettledAt] = useState<number>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledAt(top), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [top]);
+  return settledAt === top;
+}
+
 interface Props {
   placement: Placement;
   top: number;
@@ -43,6 +54,7 @@ export function SelectionBar({ placement, top, onEditText }: Props): ReactNode {
   const { id, dayKey } = placement;
   const page = useJournalState(({ pages }) => pages[dayKey]) ?? [];
   const layer = page.findIndex((other) => other.id === id) + 1;
+  const settled = useIsSettled(top);
 
   function moveLayer(direction: 1 | -1): void {
     const next = layer + direction;
@@ -60,7 +72,7 @@ export function SelectionBar({ placement, top, onEditText }: Props): ReactNode {
     <Appear
       role="toolbar"
       aria-label="Selected item"
-      style={[surfaces.floating, styles.bar, { top }]}
+      style={[surfaces.floating, styles.bar, { top }, !settled && styles.inert]}
     >
       {placement.type === 'text' && <Action icon="edit" label="Edit text" onPress={onEditText} />}
       <Action
@@ -90,6 +102,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: radius.soft,
   },
+  inert: { pointerEvents: 'none' },
   action: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-const DOUBLE_TAP_MS = 350;
+export const DOUBLE_TAP_MS = 350;
 
 /** Gives a function that notes each tap, and says whether it repeats the one just before. */
 export function useDoubleTap(): (id: string | null) => boolean {

@@ -1,6 +1,5 @@
 import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
-import { colors, radius } from '@stickleaf/tokens';
-import type { FileStore, Size, Sticker } from '@stickleaf/types';
+import type { FileStore, Sticker } from '@stickleaf/types';
 import {
   composeArtwork,
   UNITS_PER_PAGE,
@@ -15,12 +14,10 @@ import {
   rasterise,
 } from '../../../shared/stickers/raster';
 import { THUMBNAIL_SIDE } from './image-budget';
+import { placeholderArtwork } from './placeholder-artwork';
 
 /** A photo sticker's long side at scale 1: 42% of the page's width. */
 export const PHOTO_UNITS = 0.42 * UNITS_PER_PAGE;
-
-const PLACEHOLDER_EDGE = 5;
-const PLACEHOLDER_HILLS = 'M-30 18L-10 -12L4 8L13 -3L30 18Z';
 
 function shapeOf({ width, height, outline }: Sticker): Shape {
   const scale = PHOTO_UNITS / Math.max(width, height);
@@ -47,35 +44,12 @@ async function decode(files: FileStore, sticker: Sticker, side: number): Promise
   return intoPixels(shrunk);
 }
 
-function drawPlaceholder(canvas: SkCanvas, { width, height }: Size): void {
-  const paint = Skia.Paint();
-  const drawCard = (color: string, inset: number): void => {
-    const rect = centredRect({ width: width - 2 * inset, height: height - 2 * inset });
-    paint.setColor(Skia.Color(color));
-    canvas.drawRRect(Skia.RRectXY(rect, radius.soft - inset, radius.soft - inset), paint);
-  };
-  drawCard(colors.dieCut, 0);
-  drawCard(colors.sunk, PLACEHOLDER_EDGE);
-  const hills = Skia.Path.MakeFromSVGString(PLACEHOLDER_HILLS);
-  paint.setColor(Skia.Color(colors.control));
-  if (hills) canvas.drawPath(hills, paint);
-  hills?.dispose();
-  paint.dispose();
-}
-
-function placeholderArtwork({ width, height }: Size): Artwork {
-  const [x, y] = [width / 2, height / 2];
-  const shape = { width, height, rings: [[-x, -y, x, -y, x, y, -x, y]] };
-  return composeArtwork(shape, (canvas) => drawPlaceholder(canvas, shape));
-}
-
-/** A sticker whose record or image is gone becomes a placeholder, which can still be moved. */
 export async function loadPhotoArtwork(
   files: FileStore,
   sticker: Sticker | undefined,
   side: number,
 ): Promise<Artwork> {
-  if (!sticker) return placeholderArtwork({ width: PHOTO_UNITS, height: PHOTO_UNITS });
+  if (!sticker) return placeholderArtwork();
   const shape = shapeOf(sticker);
   const image = await decode(files, sticker, side).catch(() => null);
   if (!image) {

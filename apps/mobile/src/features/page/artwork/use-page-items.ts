@@ -1,4 +1,4 @@
-import type { DayKey, Placement } from '@stickleaf/types';
+import { errorNameOf, type DayKey, type Placement } from '@stickleaf/types';
 import { useEffect, useState } from 'react';
 import type { Page } from '../../../shared/journal/journal';
 import { makeNoteArtwork } from '../../../shared/notes/note-artwork';
@@ -8,6 +8,7 @@ import type { Artwork } from '../../../shared/stickers/artwork';
 import { createArtworkCache, type Lease } from './artwork-cache';
 import { planImageSides, THUMBNAIL_SIDE } from './image-budget';
 import { loadPhotoArtwork } from './photo-artwork';
+import { placeholderArtwork } from './placeholder-artwork';
 
 /** The UI thread may draw from replaced artwork for a few frames more. */
 const RELEASE_AFTER_MS = 250;
@@ -29,16 +30,25 @@ const NO_ITEMS: PageItem[] = [];
 const lease = createArtworkCache();
 
 function leaseFor(placement: Placement, sides: Map<string, number>, services: AppServices): Lease {
+  const { files, journal, fallbackFontsFor, analytics } = services;
+  const countAndReplace = (error: unknown): Artwork => {
+    void analytics.trackError(errorNameOf(error));
+    return placeholderArtwork();
+  };
   if (placement.type === 'text') {
     const { text, fontId, colorHex } = placement;
-    return lease(`${fontId} ${colorHex} ${text}`, async () =>
-      makeNoteArtwork(placement, await loadTypefaces(fontId, services.fallbackFontsFor(text))),
+    return lease(`${fontId} ${colorHex} ${text}`, () =>
+      loadTypefaces(fontId, fallbackFontsFor(text))
+        .then((typefaces) => makeNoteArtwork(placement, typefaces))
+        .catch(countAndReplace),
     );
   }
-  const side = sides.get(placement.stickerId) ?? THUMBNAIL_SIDE;
-  const sticker = services.journal.state.getState().stickers[placement.stickerId];
-  return lease(`${placement.stickerId} ${side}`, () =>
-    loadPhotoArtwork(services.files, sticker, side),
+  const { stickerId } = placement;
+  const side = sides.get(stickerId) ?? THUMBNAIL_SIDE;
+  return lease(`${stickerId} ${side}`, () =>
+    loadPhotoArtwork(files, journal.state.getState().stickers[stickerId], side).catch(
+      countAndReplace,
+    ),
   );
 }
 
@@ -50,16 +60,10 @@ async function loadPage(
 ): Promise<LoadedPage> {
   const sides = planImageSides(page, pixelsAtScaleOne);
   const leases = page.map((placement) => ({ placement, ...leaseFor(placement, sides, services) }));
-  const release = (): void => leases.forEach((each) => void each.release());
-  try {
-    const items = await Promise.all(
-      leases.map(async ({ placement, artwork }) => ({ placement, artwork: await artwork })),
-    );
-    return { day, items, release };
-  } catch (error) {
-    release();
-    throw error;
-  }
+  const items = await Promise.all(
+    leases.map(async ({ placement, artwork }) => ({ placement, artwork: await artwork })),
+  );
+  return { day, items, release: () => leases.forEach((each) => void each.release()) };
 }
 
 /**
@@ -86,13 +90,8 @@ export function usePageItems(
   useEffect(() => {
     if (!page) return;
     let wanted = true;
-    loadPage(day, page, pixels, services).then(
-      (next) => (wanted ? setLoaded(next) : next.release()),
-      // Thrown from a state update, the error reaches the error boundary.
-      (error: unknown) =>
-        setLoaded(() => {
-          throw error;
-        }),
+    void loadPage(day, page, pixels, services).then((next) =>
+      wanted ? setLoaded(next) : next.release(),
     );
     return () => {
       wanted = false;
