@@ -123,6 +123,27 @@ test('today moves on when the app resumes after midnight', async () => {
   expect(screen.getByTestId('day-title')).toHaveTextContent(/Monday/);
 });
 
+test('a note that runs past midnight keeps its page, and the morning opens on the new day', async () => {
+  await launch(await createPhone());
+  await press('Add text');
+  jest.setSystemTime(new Date('2027-07-05T12:00:00Z'));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await type('Sticker text', 'up late');
+  await press('Done');
+  expect(screen.getByTestId('day-title')).toHaveTextContent(/Yesterday/);
+  await setAppState('background');
+  await setAppState('active');
+  expect(screen.getByTestId('day-title')).toHaveTextContent(/Today.*Monday/);
+});
+
+test('Week also moves on to the new today', async () => {
+  await launch(await createPhone(), '/week/2027-07-04');
+  await setAppState('background');
+  jest.setSystemTime(new Date('2027-07-06T12:00:00Z'));
+  await setAppState('active');
+  expect(screen.getByTestId('week-cell-2027-07-06')).toBeOnTheScreen();
+});
+
 if (Platform.OS === 'android') {
   test('the back button closes the text editor', async () => {
     await launch(await createPhone());

@@ -7,11 +7,11 @@ import { surfaces } from '../../shared/layout/surfaces';
 import { useMeasuredSize } from '../../shared/layout/use-measured-size';
 import { useBackButton } from '../../shared/navigation/use-back-button';
 import { usePendingPick } from '../sticker-flow/use-pending-pick';
+import { useFollowToday } from '../views/use-follow-today';
 import { useViewDate } from '../views/use-view-date';
 import { ViewButtons } from '../views/view-buttons';
 import { ViewTabs } from '../views/view-tabs';
 import { DayTask, type Task } from './day-task';
-import { useFollowToday } from './use-follow-today';
 import { useSelection } from './use-selection';
 
 export function DayScreen(): ReactNode {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../shared/layout/screen';
 import { ViewHeading } from '../../shared/layout/view-heading';
+import { useFollowToday } from './use-follow-today';
 import { useViewDate } from './use-view-date';
 import { ViewButtons } from './view-buttons';
 import { ViewTabs } from './view-tabs';
@@ -21,6 +22,7 @@ interface Props {
 /** The heading, buttons and tabs round each of the views that look back. */
 export function ViewFrame({ view, label, title, paper = false, children }: Props): ReactNode {
   const [day, setDay] = useViewDate();
+  useFollowToday(day, setDay);
   return (
     <Screen dotted={paper} style={styles.screen}>
       <ViewHeading label={label} title={title} variant={paper ? 'display' : 'title'} />
