@@ -1,6 +1,7 @@
 import { dayOfTimestamp, shiftDay, type Holiday } from '@stickleaf/types';
 import type Holidays from 'date-holidays';
 import { CORRECTIONS, type Correction } from './corrections';
+import { ENGLISH_NAMES } from './english-names';
 import { sightingDelay } from './moon-sighting';
 import { daysInLieu, daysOf, tidied, type Occurrence } from './occurrences';
 import { TABLE_YEARS } from './table-years';
@@ -17,7 +18,7 @@ function occurrencesIn(calendar: Holidays): Occurrence[] {
       const localName = (twin ?? holiday).name;
       // An English-speaking region keeps its own spelling.
       const name = languages[0]?.startsWith('en') ? localName : holiday.name;
-      return { ...holiday, name, localName };
+      return { ...holiday, name: ENGLISH_NAMES[name] ?? name, localName };
     });
   });
 }

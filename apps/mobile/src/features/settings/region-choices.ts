@@ -29,7 +29,7 @@ export function regionChoices(
     ...regions.filter(({ code }) => code === current),
     ...regions.filter(({ code }) => code !== current),
   ].filter(({ code, name }) => {
-    const names = [name, code, code && OTHER_NAMES[code]].join(' ');
+    const names = [name, name.replace('St.', 'Saint'), code, code && OTHER_NAMES[code]].join(' ');
     return hasEveryWord(foldText(names), words);
   });
 }
