@@ -17,7 +17,7 @@ export function FirstStickerTip({ day, bottom }: { day: DayKey; bottom: number }
   return (
     <Appear style={[styles.bubble, { bottom }]}>
       <View style={styles.pointer} />
-      <AppText color="card">{'Tap + to turn a photo\ninto your first sticker'}</AppText>
+      <AppText color="card">Tap + to turn a photo into your first sticker</AppText>
     </Appear>
   );
 }
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
   bubble: {
     position: 'absolute',
     right: space.lg,
-    maxWidth: '88%',
+    maxWidth: 200,
     paddingVertical: space.md,
     paddingHorizontal: 16,
     borderRadius: radius.soft,

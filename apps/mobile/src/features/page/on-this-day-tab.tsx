@@ -1,39 +1,29 @@
 import { radius, space } from '@stickleaf/tokens';
 import { formatDay, type DayKey } from '@stickleaf/types';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../shared/controls/app-text';
 import { Tappable } from '../../shared/controls/tappable';
 import type { Page } from '../../shared/journal/journal';
-import { usePages } from '../../shared/journal/use-journal';
 import { surfaces } from '../../shared/layout/surfaces';
 import { PageCover } from '../../shared/stickers/page-cover';
-import { sameDateEarlier } from './same-date-earlier';
+import { EDGE_TAB } from './page-layout';
 
 const COVER = { width: 44, height: 40 };
 
 interface Props {
-  today: DayKey;
+  page: Page;
+  top: number;
   onOpen(day: DayKey): void;
 }
 
-/** Reads further back only if last year is blank, so a long journal costs a launch one page. */
-function useLatestEarlierPage(today: DayKey): Page | undefined {
-  const days = useMemo(() => sameDateEarlier(today), [today]);
-  const [lastYear] = usePages(useMemo(() => days.slice(0, 1), [days]));
-  const blank = lastYear?.length === 0;
-  const older = usePages(useMemo(() => (blank ? days.slice(1) : []), [days, blank]));
-  return [lastYear, ...older].find((page) => page?.length);
-}
-
-/** A tab at the page's edge that leads to the latest earlier year with content on this date. */
-export function OnThisDayTab({ today, onOpen }: Props): ReactNode {
-  const page = useLatestEarlierPage(today);
-  const day = page?.[0]?.dayKey;
-  if (!page || !day) return null;
+/** A tab at the page's edge, with the cover of the same date in an earlier year. */
+export function OnThisDayTab({ page, top, onOpen }: Props): ReactNode {
+  const day = page[0]?.dayKey;
+  if (!day) return null;
   const year = formatDay(day, 'YYYY');
   return (
-    <Tappable onPress={() => onOpen(day)} style={[surfaces.card, styles.tab]}>
+    <Tappable onPress={() => onOpen(day)} style={[surfaces.floating, styles.tab, { top }]}>
       <View aria-hidden style={styles.cover}>
         <PageCover page={page} box={COVER} />
       </View>
@@ -51,12 +41,13 @@ export function OnThisDayTab({ today, onOpen }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tab: {
-    alignSelf: 'flex-end',
+    position: 'absolute',
+    right: 0,
+    minWidth: EDGE_TAB.width,
+    height: EDGE_TAB.height,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    marginTop: space.sm,
-    paddingVertical: space.xs,
     paddingLeft: 6,
     paddingRight: space.md,
     borderRightWidth: 0,

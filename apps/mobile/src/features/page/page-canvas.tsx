@@ -6,6 +6,7 @@ import { useDerivedValue, withTiming, type DerivedValue } from 'react-native-rea
 import { drawItems } from './draw-items.worklet';
 import { movedBy } from './touch/poses.worklet';
 import type { Stage } from './touch/stage';
+import { useDisposeReplaced } from './use-dispose-replaced';
 import type { Scene } from './use-scene';
 
 /** How far, in points, a held item's second shadow falls. The item stays true to the fingers. */
@@ -45,6 +46,10 @@ export const PageCanvas = memo(function PageCanvas({
     const shadow = { ...item, picture: item.shadow, pose: movedBy(pose, fall, stage) };
     return drawItems(Skia.PictureRecorder(), [shadow, { ...item, pose }], stage);
   });
+
+  useDisposeReplaced(below);
+  useDisposeReplaced(moving);
+  useDisposeReplaced(above);
 
   const canvases: Record<string, DerivedValue<SkPicture>[]> = split
     ? { below: [below], moving: [moving], top: [above] }

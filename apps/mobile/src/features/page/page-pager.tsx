@@ -8,6 +8,7 @@ import { surfaces } from '../../shared/layout/surfaces';
 import { useScreenEdges } from '../../shared/layout/use-screen-edges';
 import { useServices } from '../../shared/services';
 import { UNITS_PER_PAGE } from '../../shared/stickers/artwork';
+import { OnThisDayTab } from './on-this-day-tab';
 import { layOutSelection, openBandOf, stageOf } from './page-layout';
 import { dayOfPage, pageNumberOf, pageOnSheet } from './page-numbers';
 import { PageSheet } from './page-sheet';
@@ -16,6 +17,7 @@ import { SelectionBar } from './selection-bar';
 import { SelectionFrame } from './selection-frame';
 import { usePageGesture } from './touch/use-page-gesture';
 import { useDoubleTap } from './use-double-tap';
+import { useEarlierPage } from './use-earlier-page';
 import { usePageScroll } from './use-page-scroll';
 import { toDrawnItem, useScene } from './use-scene';
 
@@ -36,7 +38,12 @@ export function PagePager(props: Props): ReactNode {
   const today = useToday();
   const { top, aboveTabs } = useScreenEdges();
   const band = useMemo(() => openBandOf(size, { top, aboveTabs }), [size, top, aboveTabs]);
-  const stage = useMemo(() => stageOf(size, band, size.width / UNITS_PER_PAGE), [size, band]);
+  const earlierPage = useEarlierPage(day);
+  const withTab = earlierPage !== undefined;
+  const stage = useMemo(
+    () => stageOf(size, band, size.width / UNITS_PER_PAGE, withTab),
+    [size, band, withTab],
+  );
 
   const openNumber = pageNumberOf(day);
   const scroll = usePageScroll(openNumber, (to) => onDayChange(dayOfPage(to)));
@@ -117,13 +124,15 @@ export function PagePager(props: Props): ReactNode {
               stage={stage}
               position={scroll.position}
               onPressDate={onPressDate}
-              onDayChange={onDayChange}
             >
               {each === scene && overCanvas}
             </PageSheet>
           ))}
         </View>
       </GestureDetector>
+      {earlierPage && !selected && (
+        <OnThisDayTab page={earlierPage} top={band.underDate} onOpen={onDayChange} />
+      )}
       {selected && (
         <SelectionBar
           placement={selected.placement}

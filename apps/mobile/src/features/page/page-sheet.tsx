@@ -1,13 +1,10 @@
 import { colors } from '@stickleaf/tokens';
-import type { DayKey } from '@stickleaf/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { useToday } from '../../shared/journal/use-journal';
 import { Covered } from '../../shared/layout/covered';
 import { Screen } from '../../shared/layout/screen';
 import { surfaces } from '../../shared/layout/surfaces';
-import { OnThisDayTab } from './on-this-day-tab';
 import { PageCanvas } from './page-canvas';
 import { PageHeading } from './page-heading';
 import type { Stage } from './touch/stage';
@@ -23,17 +20,15 @@ interface Props {
   /** The page number at the screen's left edge. */
   position: SharedValue<number>;
   onPressDate(): void;
-  onDayChange(day: DayKey): void;
   /** Lies over the canvas. */
   children: ReactNode;
 }
 
 /** One sheet of paper, with everything that slides when the page turns. */
 export function PageSheet(props: Props): ReactNode {
-  const { scene, open, stage, position, onPressDate, onDayChange, children } = props;
+  const { scene, open, stage, position, onPressDate, children } = props;
   const { pageNumber, day, drawn, held } = scene;
   const { width } = stage;
-  const today = useToday();
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: (pageNumber - position.get()) * width }],
   }));
@@ -45,9 +40,6 @@ export function PageSheet(props: Props): ReactNode {
       <Covered when={!open}>
         <Screen dotted style={surfaces.clipped}>
           <PageHeading day={day} open={open} onPressDate={() => isStill() && onPressDate()} />
-          {day === today && (
-            <OnThisDayTab today={today} onOpen={(past) => isStill() && onDayChange(past)} />
-          )}
           <PageCanvas
             drawn={drawn}
             held={held}

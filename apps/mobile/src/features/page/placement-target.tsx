@@ -1,15 +1,22 @@
 import { touchTarget } from '@stickleaf/tokens';
 import { timeOfTimestamp, type Pose } from '@stickleaf/types';
 import { memo, type KeyboardEvent, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { announce } from '../../shared/feedback/announce';
+import { useServices } from '../../shared/services';
 import type { PageItem } from './artwork/use-page-items';
+import { ITEM_COMMANDS } from './item-commands';
 import { describePose, NUDGES } from './nudges';
 import { centreOnPage } from './touch/geometry.worklet';
 import { withinReach } from './touch/poses.worklet';
 import type { Stage } from './touch/stage';
 import { toDrawnItem } from './use-scene';
 
-const ACTIONS = [{ name: 'activate' }, ...NUDGES.map(({ label }) => ({ name: label, label }))];
+const ACTIONS = [
+  // iOS has `onAccessibilityTap`, and would read this one out by its bare name.
+  ...(Platform.OS === 'android' ? [{ name: 'activate' }] : []),
+  ...[...NUDGES, ...ITEM_COMMANDS].map(({ label }) => ({ name: label, label })),
+];
 const ACTIVATING_KEYS = ['Enter', ' '];
 
 interface Props extends PageItem {
@@ -22,6 +29,7 @@ interface Props extends PageItem {
 /** Lies over one item of the canvas, which screen readers and keyboards can't see into. */
 export const PlacementTarget = memo(function PlacementTarget(props: Props): ReactNode {
   const { placement, stage, selected, onSelect, onPose } = props;
+  const { journal } = useServices();
   const item = toDrawnItem(props);
   const { id, pose, shape } = item;
   const centre = centreOnPage(pose, stage);
@@ -30,11 +38,14 @@ export const PlacementTarget = memo(function PlacementTarget(props: Props): Reac
 
   function act(actionName: string | undefined): void {
     onSelect(id);
+    const command = ITEM_COMMANDS.find(({ label }) => label === actionName);
+    const page = journal.state.getState().pages[placement.dayKey] ?? [];
+    if (command?.applies(page, placement)) command.run(journal, page, placement);
     const nudge = NUDGES.find(({ label }) => label === actionName);
     if (!nudge) return;
     const nudged = withinReach({ ...item, pose: nudge.change(pose, stage) }, stage);
     onPose(id, nudged);
-    AccessibilityInfo.announceForAccessibility(describePose(nudged));
+    announce(describePose(nudged));
   }
 
   function onKeyDown(event: KeyboardEvent): void {

@@ -5,12 +5,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../shared/controls/app-text';
 import { Icon, type IconName } from '../../shared/controls/icon';
 import { Tappable } from '../../shared/controls/tappable';
-import { showToast } from '../../shared/feedback/feedback';
-import { playHaptic } from '../../shared/feedback/haptics';
 import { useJournalState } from '../../shared/journal/use-journal';
 import { Appear } from '../../shared/layout/appear';
 import { surfaces } from '../../shared/layout/surfaces';
 import { useServices } from '../../shared/services';
+import { ITEM_COMMANDS } from './item-commands';
 import { SELECTION_BAR_HEIGHT } from './page-layout';
 import { DOUBLE_TAP_MS } from './use-double-tap';
 
@@ -51,22 +50,8 @@ interface Props {
 
 export function SelectionBar({ placement, top, onEditText }: Props): ReactNode {
   const { journal } = useServices();
-  const { id, dayKey } = placement;
-  const page = useJournalState(({ pages }) => pages[dayKey]) ?? [];
-  const layer = page.findIndex((other) => other.id === id) + 1;
+  const page = useJournalState(({ pages }) => pages[placement.dayKey]) ?? [];
   const settled = useIsSettled(top);
-
-  function moveLayer(direction: 1 | -1): void {
-    const next = layer + direction;
-    playHaptic();
-    showToast(next === page.length ? 'Week cover' : `Layer ${next} of ${page.length}`);
-    void journal.moveLayer(dayKey, id, direction);
-  }
-
-  function remove(): void {
-    playHaptic();
-    void journal.removePlacement(dayKey, id);
-  }
 
   return (
     <Appear
@@ -75,19 +60,14 @@ export function SelectionBar({ placement, top, onEditText }: Props): ReactNode {
       style={[surfaces.floating, styles.bar, { top }, !settled && styles.inert]}
     >
       {placement.type === 'text' && <Action icon="edit" label="Edit text" onPress={onEditText} />}
-      <Action
-        icon="bringForward"
-        label="Bring forward"
-        disabled={layer === page.length}
-        onPress={() => moveLayer(1)}
-      />
-      <Action
-        icon="sendBack"
-        label="Send back"
-        disabled={layer === 1}
-        onPress={() => moveLayer(-1)}
-      />
-      <Action icon="trash" label="Remove from page" color="destructive" onPress={remove} />
+      {ITEM_COMMANDS.map(({ applies, run, ...look }) => (
+        <Action
+          key={look.label}
+          {...look}
+          disabled={!applies(page, placement)}
+          onPress={() => run(journal, page, placement)}
+        />
+      ))}
     </Appear>
   );
 }

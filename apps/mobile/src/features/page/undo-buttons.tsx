@@ -3,6 +3,7 @@ import type { DayKey } from '@stickleaf/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../shared/controls/icon-button';
+import { announce } from '../../shared/feedback/announce';
 import { useJournalState } from '../../shared/journal/use-journal';
 import { surfaces } from '../../shared/layout/surfaces';
 import { useServices } from '../../shared/services';
@@ -17,8 +18,18 @@ export function UndoButtons({ day }: { day: DayKey }): ReactNode {
   if (blank && !canUndo && !canRedo) return null;
   return (
     <View style={[surfaces.floating, styles.pair]}>
-      <IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={() => journal.undo(day)} />
-      <IconButton icon="redo" label="Redo" disabled={!canRedo} onPress={() => journal.redo(day)} />
+      <IconButton
+        icon="undo"
+        label="Undo"
+        disabled={!canUndo}
+        onPress={async () => (await journal.undo(day)) && announce('Undone')}
+      />
+      <IconButton
+        icon="redo"
+        label="Redo"
+        disabled={!canRedo}
+        onPress={async () => (await journal.redo(day)) && announce('Redone')}
+      />
     </View>
   );
 }

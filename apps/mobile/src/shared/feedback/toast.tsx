@@ -1,10 +1,11 @@
 import { colors, radius, space } from '@stickleaf/tokens';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../controls/app-text';
 import { Appear } from '../layout/appear';
 import { useScreenEdges } from '../layout/use-screen-edges';
+import { announce } from './announce';
 import { feedbackState } from './feedback';
 
 const SHOWN_FOR_MS = 2000;
@@ -15,7 +16,7 @@ export function Toast(): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announce(toast.message);
     const timer = setTimeout(() => feedbackState.setState({ toast: null }), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -17,11 +17,12 @@ interface Props {
 
 /** A small label over a serif title, with room on the right for the view's buttons. */
 export function ViewHeading({ label, title, variant }: Props): ReactNode {
-  const room = useWindowDimensions().width - 2 * space.lg - ARROWS_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const room = width - 2 * space.lg - ARROWS_WIDTH;
   const shrink = Math.min(1, room / FULL_SIZE_ROOM);
   return (
     <View style={styles.heading}>
-      <View style={styles.labelRow}>
+      <View style={[styles.labelRow, fontScale > 1 && styles.besideLargeText]}>
         <AppText variant="label" color="accent" fitted style={shrink < 0.9 && styles.tightLabel}>
           {label}
         </AppText>
@@ -43,6 +44,7 @@ export function ViewHeading({ label, title, variant }: Props): ReactNode {
 const styles = StyleSheet.create({
   heading: { paddingLeft: space.lg, paddingRight: space.lg + ARROWS_WIDTH },
   labelRow: { height: touchTarget, marginRight: TODAY_BUTTON_OVERHANG, justifyContent: 'center' },
+  besideLargeText: { paddingRight: 16 },
   tightLabel: { letterSpacing: -0.4 },
   titleRow: { minHeight: 50, marginTop: -2, justifyContent: 'center' },
 });

@@ -12,7 +12,7 @@ export function PageCover({ page, box }: { page: Page; box: Size }): ReactNode {
   const sticker = useJournalState(({ stickers }) => cover?.stickerId && stickers[cover.stickerId]);
 
   if (!cover) return null;
-  if (cover.type === 'text') return <NoteImage note={cover} box={box} rewrap />;
+  if (cover.type === 'text') return <NoteImage key={cover.id} note={cover} box={box} rewrap />;
   if (!sticker) return <MissingImage size={box} />;
   const scale = Math.min(box.width / sticker.width, box.height / sticker.height);
   return <StickerImage sticker={sticker} side={Math.max(sticker.width, sticker.height) * scale} />;

@@ -19,7 +19,8 @@ interface Props {
 /** A photo sticker as a plain view, for lists, cells and the pile. */
 export function StickerImage({ sticker, side, shadow = true }: Props): ReactNode {
   const small = PixelRatio.getPixelSizeForLayoutSize(side) <= THUMBNAIL_REACH;
-  const uri = useFileUri(small ? sticker.thumbPath : sticker.imagePath);
+  const { thumbPath, imagePath } = sticker;
+  const uri = useFileUri(small ? thumbPath : imagePath, small ? imagePath : thumbPath);
   const [brokenUri, setBrokenUri] = useState<string | null>(null);
   const scale = side / Math.max(sticker.width, sticker.height);
   const size = { width: sticker.width * scale, height: sticker.height * scale };

@@ -1,19 +1,20 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../services';
 
-/** A stored file's address: `undefined` while it is looked up, `null` if the file is missing. */
-export function useFileUri(path: string): string | null | undefined {
+/** A stored file's address, or its spare's: `undefined` at first, `null` if neither is there. */
+export function useFileUri(path: string, sparePath?: string): string | null | undefined {
   const { files } = useServices();
   const [found, setFound] = useState<{ path: string; uri: string | null }>();
   useEffect(() => {
     let wanted = true;
     void files
       .uri(path)
+      .then((uri) => (uri === null && sparePath ? files.uri(sparePath) : uri))
       .catch(() => null)
       .then((uri) => wanted && setFound({ path, uri }));
     return () => {
       wanted = false;
     };
-  }, [files, path]);
+  }, [files, path, sparePath]);
   return found?.path === path ? found.uri : undefined;
 }

@@ -10,7 +10,8 @@ const SIDES = [THUMBNAIL_SIDE, 176, 128, 96];
 
 /**
  * The long side, in pixels, to decode each of a page's stickers at. The largest dozen get their
- * full image, and the rest a thumbnail that shrinks as the page fills.
+ * full image, halved if that is enough, and the rest a thumbnail that shrinks as the page
+ * fills.
  *
  * @param pixelsAtScaleOne How long a sticker is on screen; 0 asks for thumbnails only.
  */
@@ -25,8 +26,12 @@ export function planImageSides(page: Page, pixelsAtScaleOne: number): Map<string
   const sides = new Map<string, number>();
   for (const { stickerId, scale } of largestFirst) {
     if (sides.has(stickerId)) continue;
-    const full = sides.size < MOST_FULL_IMAGES && scale * pixelsAtScaleOne > smallSide;
-    sides.set(stickerId, full ? FULL_SIDE : smallSide);
+    const shown = scale * pixelsAtScaleOne;
+    const sharpSide = shown > FULL_SIDE / 2 ? FULL_SIDE : FULL_SIDE / 2;
+    sides.set(
+      stickerId,
+      sides.size < MOST_FULL_IMAGES && shown > smallSide ? sharpSide : smallSide,
+    );
   }
   return sides;
 }

@@ -1,4 +1,4 @@
-import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 import type { FileStore, Sticker } from '@stickleaf/types';
 import {
   composeArtwork,
@@ -6,14 +6,8 @@ import {
   type Artwork,
   type Shape,
 } from '../../../shared/stickers/artwork';
-import {
-  bytesOf,
-  centredRect,
-  drawImageInto,
-  intoPixels,
-  rasterise,
-} from '../../../shared/stickers/raster';
-import { THUMBNAIL_SIDE } from './image-budget';
+import { bytesOf, centredRect, drawImageInto } from '../../../shared/stickers/raster';
+import { decodeSticker } from './decode-sticker';
 import { placeholderArtwork } from './placeholder-artwork';
 
 /** A photo sticker's long side at scale 1: 42% of the page's width. */
@@ -27,23 +21,6 @@ function shapeOf({ width, height, outline }: Sticker): Shape {
   return { width: width * scale, height: height * scale, rings };
 }
 
-async function decode(files: FileStore, sticker: Sticker, side: number): Promise<SkImage | null> {
-  const path = side > THUMBNAIL_SIDE ? sticker.imagePath : sticker.thumbPath;
-  const bytes = await files.readBytes(path);
-  if (!bytes) return null;
-  const data = Skia.Data.fromBytes(bytes);
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  if (!image) return null;
-  if (side >= THUMBNAIL_SIDE) return intoPixels(image);
-
-  const shrunk = rasterise(sticker, side / Math.max(sticker.width, sticker.height), (canvas) =>
-    drawImageInto(canvas, image, centredRect(sticker)),
-  );
-  image.dispose();
-  return intoPixels(shrunk);
-}
-
 export async function loadPhotoArtwork(
   files: FileStore,
   sticker: Sticker | undefined,
@@ -51,12 +28,8 @@ export async function loadPhotoArtwork(
 ): Promise<Artwork> {
   if (!sticker) return placeholderArtwork();
   const shape = shapeOf(sticker);
-  const image = await decode(files, sticker, side).catch(() => null);
-  if (!image) {
-    const thumbnailUntried = side > THUMBNAIL_SIDE;
-    if (thumbnailUntried) return loadPhotoArtwork(files, sticker, THUMBNAIL_SIDE);
-    return placeholderArtwork(shape);
-  }
+  const image = await decodeSticker(files, sticker, side);
+  if (!image) return placeholderArtwork(shape);
   const draw = (canvas: SkCanvas): void => drawImageInto(canvas, image, centredRect(shape));
   const artwork = composeArtwork(shape, draw, bytesOf(image));
   image.dispose();
