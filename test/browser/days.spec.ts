@@ -51,6 +51,9 @@ test('a bad date opens today, and the views share one date', async ({ diary, pag
   await expect(diary.title).toContainText('17 July 2027');
   await diary.openView('Week');
   await diary.press('Previous week');
+  const hiddenButton = page.locator('[aria-label="Add text"]');
+  await hiddenButton.focus();
+  await expect(hiddenButton).not.toBeFocused();
   await diary.openView('Month');
   await diary.press('Previous month');
   await diary.openView('Timeline');

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createPhone, launch } from './support/launch';
 import { press, setAppState, settle, setUpScreenTests, type } from './support/user';
@@ -145,6 +145,25 @@ test('Week also moves on to the new today', async () => {
 });
 
 if (Platform.OS === 'android') {
+  test('back leads from a day to the view that opened it, then home, then out', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+    async function back() {
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await settle();
+      return screen.getByRole('tab', { selected: true });
+    }
+    await launch(await createPhone());
+    await press('Month', 'tab');
+    await press('Week', 'tab');
+    fireEvent.press(screen.getByTestId('week-cell-2027-06-30'));
+    await settle();
+    expect(await back()).toHaveTextContent('Week');
+    expect(await back()).toHaveTextContent('Day');
+    expect(exitApp).not.toHaveBeenCalled();
+    await back();
+    expect(exitApp).toHaveBeenCalled();
+  });
+
   test('the back button closes the text editor', async () => {
     await launch(await createPhone());
     await press('Add text');

@@ -9,7 +9,7 @@ import { IconButton } from '../../shared/controls/icon-button';
 import { Tappable } from '../../shared/controls/tappable';
 import { useToday } from '../../shared/journal/use-journal';
 import { useScreenEdges } from '../../shared/layout/use-screen-edges';
-import { viewShows, VIEWS, type ViewId } from './views';
+import { VIEWS, type ViewId } from './views';
 
 interface Props {
   view: ViewId;
@@ -26,7 +26,7 @@ export function ViewButtons({ view, day, onDayChange }: Props): ReactNode {
   return (
     <View style={[styles.corner, { top }]}>
       <View style={styles.row}>
-        {!viewShows(view, day, today) && (
+        {day !== today && (
           <Tappable aria-label="Today" onPress={() => onDayChange(today)} style={styles.today}>
             <View style={[styles.pill, day > today && styles.pillBackwards]}>
               <AppText variant="smallStrong" color="accent" fitted>
@@ -48,7 +48,7 @@ export function ViewButtons({ view, day, onDayChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', right: space.md, pointerEvents: 'box-none' },
+  corner: { position: 'absolute', zIndex: 1, right: space.md, pointerEvents: 'box-none' },
   row: { flexDirection: 'row', alignSelf: 'flex-end' },
   arrows: { gap: space.sm, marginTop: space.xs, marginRight: space.sm },
   today: { minHeight: touchTarget, justifyContent: 'center', marginRight: space.xs },

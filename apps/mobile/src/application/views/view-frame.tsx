@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../shared/layout/screen';
 import { ViewHeading } from '../../shared/layout/view-heading';
+import { useBackToHome } from './view-navigation';
 import { useFollowToday } from './use-follow-today';
 import { useViewDate } from './use-view-date';
 import { ViewButtons } from './view-buttons';
@@ -23,6 +24,7 @@ interface Props {
 export function ViewFrame({ view, label, title, paper = false, children }: Props): ReactNode {
   const [day, setDay] = useViewDate();
   useFollowToday(day, setDay);
+  useBackToHome(view, day);
   return (
     <Screen dotted={paper} style={styles.screen}>
       <ViewHeading label={label} title={title} variant={paper ? 'display' : 'title'} />

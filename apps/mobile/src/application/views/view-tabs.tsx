@@ -1,13 +1,13 @@
 import { colors, radius, space, touchTarget } from '@stickleaf/tokens';
 import type { DayKey } from '@stickleaf/types';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../shared/controls/app-text';
 import { Tappable } from '../../shared/controls/tappable';
 import { surfaces } from '../../shared/layout/surfaces';
 import { TABS_HEIGHT, useScreenEdges } from '../../shared/layout/use-screen-edges';
-import { viewPath, VIEWS, type ViewId } from './views';
+import { switchToView } from './view-navigation';
+import { VIEWS, type ViewId } from './views';
 
 const VIEW_IDS = Object.keys(VIEWS) as ViewId[];
 
@@ -21,7 +21,7 @@ export function ViewTabs({ view, day }: { view: ViewId; day: DayKey }): ReactNod
           key={id}
           role="tab"
           aria-selected={id === view}
-          onPress={() => router.navigate(viewPath(id, day))}
+          onPress={() => switchToView(id, day)}
           style={[styles.tab, id === view && styles.selected]}
         >
           <AppText

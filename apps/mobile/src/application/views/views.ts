@@ -1,4 +1,4 @@
-import { daysOfWeek, monthOf, type DayKey } from '@stickleaf/types';
+import type { DayKey } from '@stickleaf/types';
 
 /** The four ways to look at the journal, and the span that each one's arrows step by. */
 export const VIEWS = {
@@ -12,16 +12,4 @@ export type ViewId = keyof typeof VIEWS;
 
 export function viewPath(view: ViewId, day: DayKey): `/${ViewId}/${DayKey}` {
   return `/${view}/${day}`;
-}
-
-/** Whether a view that is open on `day` also shows `other`. */
-export function viewShows(view: ViewId, day: DayKey, other: DayKey): boolean {
-  switch (VIEWS[view].span) {
-    case 'day':
-      return day === other;
-    case 'week':
-      return daysOfWeek(day).includes(other);
-    case 'month':
-      return monthOf(day) === monthOf(other);
-  }
 }
