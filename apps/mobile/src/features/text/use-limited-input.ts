@@ -4,7 +4,7 @@ import { limitEdit, mayBeSpelling } from './limit-edit';
 
 type LimitedInput = Pick<
   TextInputProps,
-  'value' | 'selection' | 'onChange' | 'onSelectionChange'
+  'value' | 'selection' | 'onChangeText' | 'onSelectionChange'
 > & {
   ref: RefObject<TextInput | null>;
 };
@@ -15,6 +15,7 @@ type LimitedInput = Pick<
  */
 export function useLimitedInput(text: string, onText: (text: string) => void): LimitedInput {
   const ref = useRef<TextInput>(null);
+  const inComposition = useRef(false);
   const selectedUpTo = useRef(0);
   const [selection, setSelection] = useState<{ start: number; end: number }>();
   // The field may run over while a word is composed. The note itself never does.
@@ -23,19 +24,20 @@ export function useLimitedInput(text: string, onText: (text: string) => void): L
   useEffect(() => {
     if (Platform.OS !== 'web') return;
     const element = ref.current as unknown as EventTarget;
-    element.addEventListener('compositionend', () => setComposed(undefined));
+    element.addEventListener('compositionstart', () => (inComposition.current = true));
+    element.addEventListener('compositionend', () => {
+      inComposition.current = false;
+      setComposed(undefined);
+    });
   }, []);
 
   return {
     ref,
     value: composed ?? text,
     selection,
-    onChange({ nativeEvent }) {
-      const edited = nativeEvent.text;
+    onChangeText(edited) {
       const composing =
-        'isComposing' in nativeEvent
-          ? nativeEvent.isComposing
-          : mayBeSpelling(composed ?? text, edited);
+        Platform.OS === 'web' ? inComposition.current : mayBeSpelling(composed ?? text, edited);
       const { text: allowed, caret } = limitEdit(text, edited, selectedUpTo.current);
       selectedUpTo.current = 0;
       setComposed(composing ? edited : undefined);
