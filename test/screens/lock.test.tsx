@@ -69,21 +69,56 @@ test('the app switcher shows nothing, and a glance at it doesn’t lock', async 
   expect(screen.getByTestId('day-title')).toBeVisible();
 });
 
-test.each([
-  [1, 'Use sticker'],
-  [10, 'Unlock'],
-])('after %i min in the picker comes “%s”', async (minutes, name) => {
+const AFTER_THE_PICKER = {
+  android: [
+    [1, 'background', 'Use sticker'],
+    [10, 'background', 'Unlock'],
+  ],
+  ios: [
+    [10, 'inactive', 'Use sticker'],
+    [0, 'background', 'Unlock'],
+  ],
+}[Platform.OS];
+
+test.each(AFTER_THE_PICKER)('picking, %i min %s leads to “%s”', async (minutes, status, name) => {
   let finishPick;
   phone.photoLibrary.pick.mockReturnValue(new Promise((resolve) => (finishPick = resolve)));
   await launchAndPass();
   await press('Add sticker');
   await press('Library');
-  await setAppState('background');
+  await setAppState(status);
   jest.setSystemTime(Date.now() + minutes * 60_000);
   // Android hands over the photo before it says that the app is back.
   await act(async () => finishPick({ uri: 'file:///photo.jpg', source: 'library' }));
   await setAppState('active');
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('a pass that arrives in the background counts only on Android', async () => {
+  let finishCheck;
+  phone.lock.authenticate.mockReturnValueOnce(new Promise((resolve) => (finishCheck = resolve)));
+  await launch(phone);
+  await setAppState('background');
+  await act(async () => finishCheck(true));
+  await setAppState('active');
+  const name = Platform.select({ android: 'Add sticker', ios: 'Unlock' });
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('Month’s sensor rests behind the lock', async () => {
+  const listeners = new Set();
+  phone.motion.subscribe = (listener) => {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  };
+  await launchAndPass();
+  for (const name of ['Add sticker', 'Library', 'Use sticker']) await press(name);
+  await press('Month', 'tab');
+  await setAppState('background');
+  await setAppState('active');
+  expect(listeners.size).toBe(0);
+  await unlock();
+  expect(listeners.size).toBe(1);
 });
 
 test('a check that breaks keeps the journal locked', async () => {

@@ -7,8 +7,8 @@ import { monthLabel } from '../../features/month/month-stickers';
 import { PileBox } from '../../features/month/pile-box';
 import { useMonthStickers } from '../../features/month/use-month-stickers';
 import { useScreenEdges } from '../../shared/layout/use-screen-edges';
+import { useIsAppShowing } from '../../shared/lock/use-is-app-showing';
 import { useCountVisits } from '../../shared/navigation/use-count-visits';
-import { useIsAppInFront } from '../../shared/navigation/use-is-app-in-front';
 import { openDay, useViewDate } from './use-view-date';
 import { ViewFrame } from './view-frame';
 
@@ -19,7 +19,7 @@ export function MonthScreen(): ReactNode {
   const [day] = useViewDate();
   const month = useMonthStickers(day);
   const focused = useIsFocused();
-  const inFront = useIsAppInFront();
+  const showing = useIsAppShowing();
   const { aboveTabs } = useScreenEdges();
   const narrow = useWindowDimensions().width < FULL_LABEL_WIDTH;
   useCountVisits('monthOpened');
@@ -33,7 +33,7 @@ export function MonthScreen(): ReactNode {
       {month?.total === 0 ? (
         <EmptyPile day={day} onOpenDay={openDay} />
       ) : (
-        month && <PileBox items={month.items} visible={focused && inFront} onOpenDay={openDay} />
+        month && <PileBox items={month.items} visible={focused && showing} onOpenDay={openDay} />
       )}
       <View style={{ height: aboveTabs }} />
     </ViewFrame>

@@ -8,6 +8,7 @@ import { Tappable } from '../../shared/controls/tappable';
 import { showProblem } from '../../shared/feedback/feedback';
 import { playHaptic } from '../../shared/feedback/haptics';
 import { useMeasuredSize } from '../../shared/layout/use-measured-size';
+import { useIsAppShowing } from '../../shared/lock/use-is-app-showing';
 import { useOneAtATime } from '../../shared/use-one-at-a-time';
 
 /** A phone's sensor, held upright: a frame of this shape shows all that the photo will hold. */
@@ -27,16 +28,20 @@ export interface ViewfinderProps {
 /** The live picture, over the flash, shutter and flip buttons. */
 export function Viewfinder({ onPhoto, onUnavailable }: ViewfinderProps): ReactNode {
   const camera = useRef<CameraView>(null);
+  const frame = useRef<View>(null);
+  const showing = useIsAppShowing();
   const [room, onLayout] = useMeasuredSize();
   const [ready, setReady] = useState(false);
   const [facing, setFacing] = useState<'back' | 'front'>('back');
   const [flash, setFlash] = useState<keyof typeof FLASH_MODES>('off');
   const [runAlone, capturing] = useOneAtATime();
   const otherFacing = facing === 'back' ? 'front' : 'back';
+  if (ready && !showing) setReady(false);
 
   async function capture(): Promise<void> {
     const picture = await camera.current?.takePictureAsync({ quality: 0.92 }).catch(() => null);
-    if (!camera.current) return;
+    // Cancel drops a photo that is under way. Leaving the app stops only the camera, and keeps it.
+    if (!frame.current) return;
     if (!picture) {
       showProblem(
         'The photo wasn’t taken',
@@ -53,17 +58,20 @@ export function Viewfinder({ onPhoto, onUnavailable }: ViewfinderProps): ReactNo
       <View onLayout={onLayout} style={styles.room}>
         {room && (
           <View
+            ref={frame}
             style={[styles.frame, { width: Math.min(room.width, room.height * SENSOR_ASPECT) }]}
           >
-            <CameraView
-              ref={camera}
-              facing={facing}
-              flash={flash}
-              responsiveOrientationWhenOrientationLocked
-              onCameraReady={() => setReady(true)}
-              onMountError={onUnavailable}
-              style={StyleSheet.absoluteFill}
-            />
+            {showing && (
+              <CameraView
+                ref={camera}
+                facing={facing}
+                flash={flash}
+                responsiveOrientationWhenOrientationLocked
+                onCameraReady={() => setReady(true)}
+                onMountError={onUnavailable}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
           </View>
         )}
       </View>

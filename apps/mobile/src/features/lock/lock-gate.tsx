@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Covered } from '../../shared/layout/covered';
+import { ConcealedContext } from '../../shared/lock/use-is-app-showing';
 import { LockScreen } from './lock-screen';
 import { useLock } from './use-lock';
 
@@ -13,7 +14,9 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       <View collapsable={false} style={[styles.app, concealed && styles.concealed]}>
-        <Covered when={concealed}>{everOpened && children}</Covered>
+        <ConcealedContext value={concealed}>
+          <Covered when={concealed}>{everOpened && children}</Covered>
+        </ConcealedContext>
       </View>
       {concealed && <LockScreen locked={locked} onUnlock={() => void unlock()} />}
     </>

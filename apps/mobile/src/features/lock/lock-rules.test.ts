@@ -6,8 +6,7 @@ const leftInFlow = (at = 0) => ({ type: 'left', at, inSystemFlow: true });
 const returned = (at = 0) => ({ type: 'returned', at });
 const asked = { type: 'asked' };
 const failed = { type: 'failed' };
-const passed = { type: 'passed', at: 0, inBackground: false };
-const passedBehind = { ...passed, inBackground: true };
+const passed = { type: 'passed' };
 const LATE = SPARED_FOR_MS + 1;
 
 test.each([
@@ -25,7 +24,7 @@ test.each([
   [
     'a pass on Android’s PIN screen opens',
     'due',
-    [asked, leftInFlow(), passedBehind, returned(50)],
+    [asked, leftInFlow(), passed, leftInFlow(), returned(50)],
     'open',
   ],
   [
@@ -34,7 +33,12 @@ test.each([
     [asked, leftInFlow(), returned(LATE), passed],
     'open',
   ],
-  ['a pass that was walked away from lapses', 'due', [asked, passedBehind, returned(LATE)], 'due'],
+  [
+    'a pass that was walked away from lapses',
+    'due',
+    [asked, passed, leftInFlow(), returned(LATE)],
+    'due',
+  ],
   [
     'a cancelled PIN screen doesn’t ask again',
     'due',

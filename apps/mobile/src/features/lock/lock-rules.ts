@@ -15,7 +15,7 @@ export type LockEvent =
   | { type: 'left'; at: number; inSystemFlow: boolean }
   | { type: 'returned'; at: number }
   | { type: 'asked' }
-  | { type: 'passed'; at: number; inBackground: boolean }
+  | { type: 'passed' }
   | { type: 'failed' };
 
 export function isLocked({ phase }: LockState): boolean {
@@ -39,8 +39,7 @@ export function nextLockState(state: LockState, event: LockEvent): LockState {
     case 'asked':
       return { phase: 'asking' };
     case 'passed':
-      // A pass that the owner walked away from must not leave the journal open for good.
-      return event.inBackground ? { phase: 'spared', since: event.at } : { phase: 'open' };
+      return { phase: 'open' };
     case 'failed':
       // A double tap starts a second check, which the phone refuses, perhaps after the first passed.
       return state.phase === 'asking' ? { phase: 'refused' } : state;

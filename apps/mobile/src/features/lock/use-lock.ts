@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useReducer, useSyncExternalStore } from 'react';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { useJournalState } from '../../shared/journal/use-journal';
 import { checkOwner } from '../../shared/lock/check-owner';
 import { openSystemFlows } from '../../shared/navigation/system-flows';
 import { useServices } from '../../shared/services';
-import { isLocked, nextLockState } from './lock-rules';
+import { isLocked, nextLockState, type LockEvent } from './lock-rules';
 
 interface Lock {
   /** The owner has to pass the phone's check. */
@@ -19,6 +19,11 @@ function watchAppState(onChange: (status: AppStateStatus) => void): () => void {
   return () => subscription.remove();
 }
 
+function leftNow(inSystemFlow: boolean): LockEvent {
+  // No system screen puts an app in the background on iOS, so there it is the owner who left.
+  return { type: 'left', at: Date.now(), inSystemFlow: inSystemFlow && Platform.OS !== 'ios' };
+}
+
 export function useLock(): Lock {
   const { lock } = useServices();
   const enabled = useJournalState((state) => state.prefs.lockEnabled);
@@ -30,8 +35,9 @@ export function useLock(): Lock {
     dispatch({ type: 'asked' });
     // A phone whose passcode was removed can pass no check, and must not lock its owner out.
     const failed = (await checkOwner(lock, 'Unlock your journal')) === 'failed';
-    const inBackground = AppState.currentState === 'background';
-    dispatch(failed ? { type: 'failed' } : { type: 'passed', at: Date.now(), inBackground });
+    dispatch({ type: failed ? 'failed' : 'passed' });
+    // A pass that the owner walked away from must not leave the journal open for good.
+    if (!failed && AppState.currentState === 'background') dispatch(leftNow(true));
   }, [lock]);
 
   useEffect(() => {
@@ -49,11 +55,8 @@ export function useLock(): Lock {
   useEffect(
     () =>
       watchAppState((status) => {
-        const at = Date.now();
-        if (status === 'active') dispatch({ type: 'returned', at });
-        if (status === 'background' && enabled) {
-          dispatch({ type: 'left', at, inSystemFlow: openSystemFlows.getState() > 0 });
-        }
+        if (status === 'active') dispatch({ type: 'returned', at: Date.now() });
+        if (status === 'background' && enabled) dispatch(leftNow(openSystemFlows.getState() > 0));
       }),
     [enabled],
   );
