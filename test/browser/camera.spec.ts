@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/access';
 import { launchOptions } from './support/chromium';
 import { expect, test } from './support/test';
 
@@ -34,12 +35,23 @@ test('Open Settings says how to allow the camera, and Cancel returns to the tray
   await expect(diary.button('Take photo')).toBeEnabled();
 });
 
+test('a denied camera keeps its buttons in sight with large text', async ({ page, diary }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openCamera(diary);
+  await diary.button('Open Settings').waitFor();
+  await page.addStyleTag({ content: '[dir=auto] { zoom: 2 }' });
+  for (const name of ['Open Settings', 'Library']) {
+    await expect(diary.button(name)).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test.describe('with the camera allowed', () => {
   test.use({ permissions: ['camera'] });
 
   test('a photo becomes a sticker, and Retry returns to the camera', async ({ page, diary }) => {
     await openCamera(diary);
     const stream = await (await livePicture(page)).evaluateHandle((video) => video.srcObject);
+    await expectAccessible(page, 'the live camera');
     await diary.press('Take photo');
     await expect(diary.button('Use whole photo')).toBeVisible();
     expect(await stream.evaluate(({ active }) => active)).toBe(false);

@@ -13,14 +13,16 @@ interface Props {
 /** Stands where the viewfinder would, and says why there is none. */
 export function CameraNotice({ title, message, children }: Props): ReactNode {
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <EmptyState icon="camera" title={title} message={message} />
+    <>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <EmptyState icon="camera" title={title} message={message} />
+      </ScrollView>
       <View style={styles.buttons}>{children}</View>
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  buttons: { gap: space.sm, paddingHorizontal: space.lg },
+  buttons: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.lg },
 });
