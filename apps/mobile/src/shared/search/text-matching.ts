@@ -1,3 +1,5 @@
+import { spellHangul } from './spell-hangul';
+
 const PLAIN_ASCII = /^[ -&(-~]*$/;
 
 // Only marks that writers freely leave out: accents, Hebrew and Arabic vowel points, the Arabic
@@ -19,17 +21,22 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const UNPLAIN_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
-/** The form in which texts are compared: no case, no accents. */
+const KATAKANA = /[ァ-ヶ]/g;
+const toHiragana = (katakana: string): string => String.fromCharCode(katakana.charCodeAt(0) - 0x60);
+
+/** The form in which texts are compared: no case, no accents, one kind of kana, Korean by key. */
 export function foldText(text: string): string {
   // Normalising calls out of Hermes into the system, so the common case skips it.
   if (PLAIN_ASCII.test(text)) return text.toLowerCase();
-  return text
+  const folded = text
     .normalize('NFKD')
     .toLowerCase()
     .replaceAll('и\u0306', 'й') // A letter of its own, unlike ё.
     .replace(OPTIONAL_MARKS, '')
     .replace(UNPLAIN_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(KATAKANA, toHiragana)
     .normalize('NFC');
+  return spellHangul(folded);
 }
 
 export function wordsOf(query: string): string[] {
