@@ -1,5 +1,6 @@
 import { shiftDay } from '@stickleaf/types';
 import { openJuly } from '../seeding/july-journal';
+import { expectAccessible } from './support/access';
 import { expect, test } from './support/test';
 
 test('search finds notes and holidays as the user types, and opens their day', async ({
@@ -27,6 +28,7 @@ test('search finds notes and holidays as the user types, and opens their day', a
   await expect(results).toHaveText([/1 May 2027今天喝了咖啡/]);
   await field.fill('Thanksgiving');
   await expect(page.getByText('Nothing found')).toBeVisible();
+  await expectAccessible(page, 'nothing found');
   await diary.press('Clear');
   await expect(field).toHaveValue('');
 
@@ -37,6 +39,13 @@ test('search finds notes and holidays as the user types, and opens their day', a
   await expect(diary.title).toHaveText([/4 July 2027/]);
   await expect(diary.placements).toHaveCount(3);
   await expect(results).toHaveCount(0);
+
+  await diary.press('Search');
+  await expect(results).toHaveText([/Independence Day/]);
+  await expect(field).toHaveJSProperty('selectionStart', 0);
+  await expect(field).toHaveJSProperty('selectionEnd', 'independence'.length);
+  await page.keyboard.type('river');
+  await expect(field).toHaveValue('river');
 });
 
 test('opened by a link, a long list of results scrolls to its oldest', async ({ diary, page }) => {

@@ -3,6 +3,9 @@ import { holidayLine } from '../../shared/holidays/create-holiday-calendar';
 import type { Page } from '../../shared/journal/journal';
 import { foldText, hasEveryWord } from '../../shared/search/text-matching';
 
+/** One letter can match years of notes, so more are found only as the list scrolls. */
+export const MATCHES_PER_STRETCH = 50;
+
 /** One thing that can be found: a note, or the holiday of a day with content. */
 export interface SearchEntry {
   id: string;

@@ -1,15 +1,15 @@
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { SubScreen } from '../../shared/layout/sub-screen';
 import { useCountVisits } from '../../shared/navigation/use-count-visits';
+import { lastQuery } from '../../shared/search/last-query';
 import { SearchableList } from '../../shared/search/searchable-list';
 import { wordsOf } from '../../shared/search/text-matching';
-import { findMatches, type SearchEntry } from './search-entries';
+import { findMatches, MATCHES_PER_STRETCH, type SearchEntry } from './search-entries';
 import { SearchResult } from './search-result';
 import { SearchStatus } from './search-status';
+import { useAnnouncedCount } from './use-announced-count';
 import { useSearchEntries } from './use-search-entries';
-
-/** One letter can match years of notes, so more are found only as the list scrolls. */
-const MATCHES_PER_STRETCH = 50;
 
 const idOf = ({ id }: SearchEntry): string => id;
 const renderResult = ({ item }: { item: SearchEntry }): ReactElement => (
@@ -19,15 +19,16 @@ const renderResult = ({ item }: { item: SearchEntry }): ReactElement => (
 export function SearchScreen(): ReactNode {
   useCountVisits('searchOpened');
   const { entries, status, retry } = useSearchEntries();
-  const [typed, setTyped] = useState('');
+  const typed = useStore(lastQuery);
   const [limit, setLimit] = useState(MATCHES_PER_STRETCH);
 
   const query = useDeferredValue(typed);
   const words = useMemo(() => wordsOf(query), [query]);
   const matches = useMemo(() => findMatches(entries, words, limit), [entries, words, limit]);
+  useAnnouncedCount(words, status === 'done' ? matches.length : null);
 
   function search(text: string): void {
-    setTyped(text);
+    lastQuery.setState(text);
     setLimit(MATCHES_PER_STRETCH);
   }
 

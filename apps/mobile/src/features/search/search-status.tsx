@@ -1,6 +1,6 @@
 import { colors, space } from '@stickleaf/tokens';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { EmptyState } from '../../shared/layout/empty-state';
 import type { ReadingStatus } from './use-search-entries';
 
@@ -9,15 +9,6 @@ interface Props {
   hasQuery: boolean;
   hasMatches: boolean;
   onRetry(): void;
-}
-
-const NO_MATCH = 'Nothing found';
-
-function NoMatch(): ReactNode {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(NO_MATCH), []);
-  return (
-    <EmptyState icon="search" title={NO_MATCH} message="Try another word, or a part of one." />
-  );
 }
 
 /** What follows the results, or stands in their place. */
@@ -44,7 +35,15 @@ export function SearchStatus({ status, hasQuery, hasMatches, onRetry }: Props): 
   if (status === 'reading') {
     return <ActivityIndicator aria-label="Searching" color={colors.accent} style={styles.busy} />;
   }
-  return !hasMatches && <NoMatch />;
+  return (
+    !hasMatches && (
+      <EmptyState
+        icon="search"
+        title="Nothing found"
+        message="Try another word, or a part of one."
+      />
+    )
+  );
 }
 
 const styles = StyleSheet.create({ busy: { margin: space.lg } });

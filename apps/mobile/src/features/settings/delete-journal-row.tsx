@@ -5,6 +5,7 @@ import { askToConfirm, showToast, type Question } from '../../shared/feedback/fe
 import { playHaptic } from '../../shared/feedback/haptics';
 import { clearImageCaches } from '../../shared/image-caches';
 import { returnToDay } from '../../shared/navigation/return-to-day';
+import { lastQuery } from '../../shared/search/last-query';
 import { useServices } from '../../shared/services';
 import { useOneAtATime } from '../../shared/use-one-at-a-time';
 import { SettingsRow } from './settings-row';
@@ -25,6 +26,7 @@ export function DeleteJournalRow(): ReactNode {
 
   async function deleteJournal(): Promise<void> {
     if (!(await journal.deleteEverything())) return;
+    lastQuery.setState('');
     // The journal is gone by now, so a cache that won't clear must not stop the rest.
     await Promise.allSettled([photoLibrary.discardCopies(), clearImageCaches()]);
     playHaptic('firm');

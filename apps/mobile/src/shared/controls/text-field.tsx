@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { surfaces } from '../layout/surfaces';
 import { Icon, type IconName } from './icon';
 
-interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface Props extends Omit<TextInputProps, 'style' | 'onBlur'> {
   label: string;
   icon?: IconName;
   trailing?: ReactNode;
@@ -23,7 +23,10 @@ export function TextField({ label, icon, trailing, ...rest }: Props): ReactNode 
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.quiet}
         {...rest}
-        onFocus={() => setFocused(true)}
+        onFocus={(event) => {
+          setFocused(true);
+          rest.onFocus?.(event);
+        }}
         onBlur={() => setFocused(false)}
         style={styles.input}
       />

@@ -1,6 +1,6 @@
 import { space } from '@stickleaf/tokens';
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton } from '../controls/icon-button';
 import { TextField } from '../controls/text-field';
 
@@ -11,8 +11,16 @@ export interface SearchFieldProps {
   autoFocus?: boolean;
 }
 
+/** A query that it opens with is selected, so that typing replaces it. */
 export function SearchField(props: SearchFieldProps): ReactNode {
   const input = useRef<TextInput>(null);
+  const [firstValue] = useState(props.value);
+  const leftOver = firstValue !== '' && props.value === firstValue;
+
+  function selectLeftOver(): void {
+    // iOS ignores selectTextOnFocus when the focus comes from autoFocus.
+    if (leftOver && Platform.OS === 'ios') input.current?.setSelection(0, firstValue.length);
+  }
 
   function clear(): void {
     props.onChangeText('');
@@ -29,6 +37,8 @@ export function SearchField(props: SearchFieldProps): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        selectTextOnFocus={leftOver}
+        onFocus={selectLeftOver}
         trailing={
           props.value !== '' && (
             <IconButton icon="close" label="Clear" onPress={clear} style={styles.clear} />
