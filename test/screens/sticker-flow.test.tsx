@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { Image } from 'expo-image';
+import { AccessibilityInfo } from 'react-native';
 import { createPhone, launch } from './support/launch';
 import { press, setAppState, settle, setUpScreenTests } from './support/user';
 
@@ -14,9 +15,9 @@ jest.mock('expo-camera', () => {
   return { ...jest.requireActual('expo-camera'), useCameraPermissions };
 });
 
-async function openCamera(granted) {
+async function openCamera(granted, options) {
   mockPermission.granted = granted;
-  const phone = await createPhone();
+  const phone = await createPhone(options);
   phone.photoLibrary.openCameraSettings = jest.fn();
   await launch(phone);
   await press('Add sticker');
@@ -41,6 +42,7 @@ test('a launch clears old copies first, then resumes an interrupted pick', async
   expect(screen.getByTestId('placement')).toBeOnTheScreen();
   expect(discardCopies).toHaveBeenCalledTimes(2);
   expect(track).toHaveBeenCalledWith('stickerMade', 1);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Sticker placed');
 });
 
 test('a screen reader can delete a sticker, which also empties the image caches', async () => {
@@ -77,6 +79,34 @@ test('the camera starts once the user comes back from allowing it in Settings', 
     flash: 'auto',
     facing: 'front',
   });
+});
+
+test('the camera is off behind the lock, and comes back as it was', async () => {
+  const phone = await openCamera(true, { lockEnabled: true });
+  fireEvent(screen.UNSAFE_getByType(CameraView), 'cameraReady');
+  await press('Flip to the front camera');
+  phone.lock.authenticate.mockResolvedValueOnce(false);
+  await setAppState('background');
+  await setAppState('active');
+  expect(screen.UNSAFE_queryAllByType(CameraView).length).toBe(0);
+
+  await press('Unlock');
+  expect(screen.UNSAFE_getByType(CameraView).props.facing).toBe('front');
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+});
+
+test('a photo taken just before leaving the app is kept', async () => {
+  let finishPhoto;
+  jest
+    .spyOn(CameraView.prototype, 'takePictureAsync')
+    .mockReturnValueOnce(new Promise((resolve) => (finishPhoto = resolve)));
+  await openCamera(true);
+  fireEvent(screen.UNSAFE_getByType(CameraView), 'cameraReady');
+  await press('Take photo');
+  await setAppState('background');
+  await act(async () => finishPhoto({ uri: 'file:///taken.jpg' }));
+  await setAppState('active');
+  expect(screen.getByRole('button', { name: 'Use sticker' })).toBeOnTheScreen();
 });
 
 test('a camera that doesn’t start or doesn’t capture says so, and can be tried again', async () => {

@@ -1,5 +1,6 @@
 import type { DayKey, EventName, Sticker, StickerDraft } from '@stickleaf/types';
 import { useEffect, useRef } from 'react';
+import { announce } from '../../shared/feedback/announce';
 import { playHaptic } from '../../shared/feedback/haptics';
 import { useServices } from '../../shared/services';
 
@@ -28,6 +29,7 @@ export function usePlacing(day: DayKey, onPlaced: (placementId: string) => void)
     }
     analytics.track(event, 1);
     playHaptic();
+    announce('Sticker placed');
     // A save that outlives its flow must not close whatever the user has opened since.
     if (open.current) onPlaced(placementId);
     return true;

@@ -7,6 +7,7 @@ import { Button } from '../controls/button';
 import { Icon } from '../controls/icon';
 import { IconButton } from '../controls/icon-button';
 import { Tappable } from '../controls/tappable';
+import { announce } from '../feedback/announce';
 import { PopUp } from '../layout/pop-up';
 import { calendarHeight, LEAST_CARD_WIDTH } from './calendar-metrics';
 import { MonthCalendar } from './month-calendar';
@@ -21,16 +22,23 @@ interface Props {
   onDismiss(): void;
 }
 
+const titleOf = (day: DayKey): string => formatDay(day, 'MMMM YYYY');
+
 /** A calendar for jumping to any day. */
 export function DateJump({ day, onPick, onDismiss }: Props): ReactNode {
   const [shown, setShown] = useState(day);
   const [choosingMonth, setChoosingMonth] = useState(false);
   const month = useCalendarDays('month', shown);
-  const title = formatDay(shown, 'MMMM YYYY');
-  const step = (months: number): void => setShown(shiftDay(shown, months, 'month'));
+  const title = titleOf(shown);
+  const step = (months: number): void => show(shiftDay(shown, months, 'month'));
 
-  function showMonth(dayInMonth: DayKey): void {
+  function show(dayInMonth: DayKey): void {
     setShown(dayInMonth);
+    announce(titleOf(dayInMonth));
+  }
+
+  function pickMonth(dayInMonth: DayKey): void {
+    show(dayInMonth);
     setChoosingMonth(false);
   }
 
@@ -43,7 +51,7 @@ export function DateJump({ day, onPick, onDismiss }: Props): ReactNode {
           onPress={() => setChoosingMonth(!choosingMonth)}
           style={styles.title}
         >
-          <AppText aria-live="polite" variant="heading" fitted style={styles.titleText}>
+          <AppText variant="heading" fitted style={styles.titleText}>
             {title}
           </AppText>
           <View style={choosingMonth && styles.turnedOver}>
@@ -59,7 +67,7 @@ export function DateJump({ day, onPick, onDismiss }: Props): ReactNode {
       </View>
       <View style={styles.body}>
         {choosingMonth ? (
-          <MonthChooser day={shown} onYearChange={setShown} onMonthPick={showMonth} />
+          <MonthChooser day={shown} onYearChange={show} onMonthPick={pickMonth} />
         ) : (
           <MonthCalendar weeks={intoWeeks(month)} openDay={day} onPick={onPick} />
         )}
