@@ -59,6 +59,7 @@ export function StickerCell({ sticker, side, onPlace, onDelete }: StickerCellPro
       onAccessibilityAction={() => onDelete(sticker)}
       onPress={() => onPlace(sticker)}
       onLongPress={() => onDelete(sticker)}
+      onDeleteKey={() => onDelete(sticker)}
       style={[styles.cell, { height: side }]}
     >
       <StickerImage sticker={sticker} side={side - space.md} />

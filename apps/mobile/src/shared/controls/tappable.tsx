@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -9,14 +9,31 @@ import {
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Delete or Backspace, while it has the keyboard's focus. */
+  onDeleteKey?(): void;
 }
 
 /** The base of everything that can be tapped: it shows a press, and fades when disabled. */
-export function Tappable({ style, ...rest }: TappableProps): ReactNode {
+export function Tappable({
+  role = 'button',
+  style,
+  onDeleteKey,
+  ...rest
+}: TappableProps): ReactNode {
+  function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
+    if (event.key === 'Delete' || event.key === 'Backspace') onDeleteKey?.();
+    // By itself, a browser lets Space press only buttons.
+    if (event.key === ' ' && role !== 'button') {
+      event.preventDefault();
+      if (!event.repeat) event.currentTarget.click();
+    }
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
       {...rest}
+      {...{ onKeyDown }}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
     />
   );

@@ -1,11 +1,18 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useBackButton } from '../navigation/use-back-button';
 import { Appear } from './appear';
+import { useBorrowedFocus } from './use-borrowed-focus';
 
 export interface OverlayProps {
   label: string;
-  /** Android's back button, and a screen reader's escape gesture. */
+  /** Android's back button, the Escape key, and a screen reader's escape gesture. */
   onDismiss(): void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -14,6 +21,7 @@ export interface OverlayProps {
 /** A modal layer over its parent, kept above the keyboard. Wrap what it hides in `Covered`. */
 export function Overlay({ label, onDismiss, style, children }: OverlayProps): ReactNode {
   useBackButton(onDismiss);
+  const content = useBorrowedFocus();
   return (
     <Appear
       role="dialog"
@@ -23,10 +31,15 @@ export function Overlay({ label, onDismiss, style, children }: OverlayProps): Re
       style={[StyleSheet.absoluteFill, style]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {children}
+        <View ref={content} tabIndex={-1} style={styles.content}>
+          {children}
+        </View>
       </KeyboardAvoidingView>
     </Appear>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+});
