@@ -1,4 +1,6 @@
 import { openJuly } from '../seeding/july-journal';
+import { plantSeed } from '../seeding/plant-seed';
+import { Seed } from '../seeding/seed';
 import { expectAccessible } from './support/access';
 import { photoFixture } from './support/diary';
 import { test } from './support/test';
@@ -11,12 +13,26 @@ test('the screens for making a page are accessible', async ({ diary, page }) => 
   await diary.press('Start');
   await diary.title.waitFor();
   await expectAccessible(page, 'an empty page');
+  const emptyViews = {
+    Week: page.getByTestId(/^week-cell/).first(),
+    Month: page.getByText('No stickers in'),
+    Timeline: page.getByText('Nothing in'),
+  };
+  for (const [view, content] of Object.entries(emptyViews)) {
+    await diary.openView(view);
+    await content.waitFor();
+    await expectAccessible(page, `an empty ${view}`);
+  }
+  await diary.openView('Day');
 
   await diary.press('Add text');
   await expectAccessible(page, 'the text editor');
   await diary.press('Cancel');
   await diary.title.click();
   await expectAccessible(page, 'the date jump');
+  await page.getByRole('button', { name: 'choose month and year' }).click();
+  await page.getByRole('radiogroup', { name: 'Year' }).getByRole('radio').first().waitFor();
+  await expectAccessible(page, 'the month chooser');
   await diary.press('Cancel');
 
   await diary.press('Add sticker');
@@ -25,7 +41,10 @@ test('the screens for making a page are accessible', async ({ diary, page }) => 
   await diary.press('Camera');
   await diary.button('Open Settings').waitFor();
   await expectAccessible(page, 'the denied camera');
-  await diary.pickPhoto(photoFixture('wall.jpg'));
+  await diary.pickPhoto(__filename);
+  await page.getByText('This photo can’t be read').waitFor();
+  await expectAccessible(page, 'an unreadable photo');
+  await diary.pickPhoto(photoFixture('wall.jpg'), 'Retry');
   await page.getByText('No subject found').waitFor();
   await expectAccessible(page, 'no subject');
   await diary.pickPhoto(photoFixture('coffee.jpg'), 'Retry');
@@ -75,4 +94,13 @@ test('the screens for looking back, and Settings, are accessible', async ({ diar
   }
   await diary.press('Delete all journal data');
   await expectAccessible(page, 'a confirm');
+});
+
+test('the message about a newer journal is accessible', async ({ page }) => {
+  const seed = await Seed.begin('2027-07-17');
+  await seed.keyValues.setItem('format', '999');
+  await plantSeed(page, seed);
+  await page.goto('/');
+  await page.getByText('Update Stickleaf').waitFor();
+  await expectAccessible(page, 'a newer format');
 });

@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/access';
 import { expect, test } from './support/test';
 
 const lockSwitch = (page) => page.getByRole('switch', { name: 'Lock the journal' });
@@ -28,6 +29,7 @@ test('a link shows no page before the lock opens, and locking again loses no not
   await diary.press('Fail the check');
   await expect(page.getByRole('button')).toHaveText(['Unlock']);
   await expect(diary.title).toHaveCount(0);
+  await expectAccessible(page, 'the lock screen');
 
   await diary.press('Unlock');
   await diary.press('Pass the check');
@@ -41,6 +43,7 @@ test('a link shows no page before the lock opens, and locking again loses no not
   await expect(page.getByRole('button')).toHaveText(['Unlock']);
   await expect(field).toHaveCount(0);
   await page.keyboard.type('xyz');
+  await page.keyboard.press('Escape');
 
   await diary.press('Unlock');
   await diary.press('Pass the check');

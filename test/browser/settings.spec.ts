@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { openJuly } from '../seeding/july-journal';
+import { expectAccessible } from './support/access';
 import { expect, test } from './support/test';
 
 /** The name of every record and file that the browser holds for the app. */
@@ -82,6 +83,7 @@ test('About shows the licences, and Back leads home from a link', async ({ diary
   await expect(diary.button('Caveat OFL-1.1')).toBeVisible();
   await diary.press('U²-Netp Apache-2.0');
   await expect(page.getByText('Apache License Version 2.0, January 2004')).toBeVisible();
+  await expectAccessible(page, 'a licence');
 
   await diary.press('Back');
   await expect(page.getByRole('heading', { name: 'About' })).toBeVisible();
