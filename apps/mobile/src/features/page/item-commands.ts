@@ -29,19 +29,21 @@ function layerCommand(label: string, icon: IconName, direction: 1 | -1): ItemCom
   };
 }
 
+const removeCommand: ItemCommand = {
+  label: 'Remove from page',
+  icon: 'trash',
+  color: 'destructive',
+  applies: () => true,
+  run(journal, _page, { dayKey, id }) {
+    playHaptic();
+    announce('Removed from the page');
+    void journal.removePlacement(dayKey, id);
+  },
+};
+
 /** What the selection bar offers. A screen reader also finds them on the item itself. */
 export const ITEM_COMMANDS: readonly ItemCommand[] = [
   layerCommand('Bring forward', 'bringForward', 1),
   layerCommand('Send back', 'sendBack', -1),
-  {
-    label: 'Remove from page',
-    icon: 'trash',
-    color: 'destructive',
-    applies: () => true,
-    run(journal, _page, { dayKey, id }) {
-      playHaptic();
-      announce('Removed from the page');
-      void journal.removePlacement(dayKey, id);
-    },
-  },
+  removeCommand,
 ];

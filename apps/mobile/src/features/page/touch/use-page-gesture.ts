@@ -1,7 +1,7 @@
 import type { Pose } from '@stickleaf/types';
 import { useEffect } from 'react';
 import { Gesture, type ManualGesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Scene } from '../use-scene';
 import type { PageScroll } from '../use-page-scroll';
@@ -26,20 +26,10 @@ interface Options extends Omit<Surface, 'items' | 'selected'> {
  * The page's one gesture, on the UI thread. It reads the touch points themselves, because the
  * stock pan and pinch swallow the first part of each finger's travel.
  */
-export function usePageGesture(options: Options): ManualGesture {
+function createGesture(options: Options, stroke: SharedValue<Stroke | null>): ManualGesture {
   const { stage, handleArea, browsing, selectedId, writable, onTap, onGrab, onDrop } = options;
-  const { day, drawn, held } = options.scene;
+  const { drawn, held } = options.scene;
   const { isLeaving, dragBy, release } = options.scroll;
-  const stroke = useSharedValue<Stroke | null>(null);
-
-  // If the page is changed by other means in the middle of a drag, the item goes back.
-  useEffect(
-    () => () => {
-      if (stroke.get()?.item) stroke.set(null);
-      held.set(null);
-    },
-    [day, stroke, held],
-  );
 
   const readSurface = (): Surface => {
     'worklet';
@@ -117,4 +107,20 @@ export function usePageGesture(options: Options): ManualGesture {
       })
       .onFinalize(() => finish('cancelled'))
   );
+}
+
+export function usePageGesture(options: Options): ManualGesture {
+  const { day, held } = options.scene;
+  const stroke = useSharedValue<Stroke | null>(null);
+
+  // If the page is changed by other means in the middle of a drag, the item goes back.
+  useEffect(
+    () => () => {
+      if (stroke.get()?.item) stroke.set(null);
+      held.set(null);
+    },
+    [day, stroke, held],
+  );
+
+  return createGesture(options, stroke);
 }
