@@ -28,7 +28,7 @@ const THUMBNAIL_SIDE = 256;
 const SHARP_SPAN = 0.8;
 const DOUBTFUL_CONFIDENCE = 0.6;
 /** A second pass gains nothing on a subject this large that the model is this sure of. */
-const SETTLED = { span: 0.4, confidence: 0.8 };
+const SETTLED = { span: 0.4, confidence: 0.75 };
 const SECOND_PASS_MARGIN = 0.25;
 /** A second pass may mend the subject on screen, but not swap it for another. */
 const LEAST_AGREEMENT = 0.65;
