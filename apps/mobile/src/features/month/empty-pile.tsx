@@ -1,6 +1,7 @@
-import { formatDay, monthOf, type DayKey } from '@stickleaf/types';
+import { formatDay, type DayKey } from '@stickleaf/types';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { futureMonthNotice } from '../../shared/calendar/future-month';
 import { useToday } from '../../shared/journal/use-journal';
 import { EmptyState } from '../../shared/layout/empty-state';
 
@@ -11,20 +12,16 @@ interface Props {
 
 export function EmptyPile({ day, onOpenDay }: Props): ReactNode {
   const today = useToday();
-  const name = formatDay(day, 'MMMM');
+  const toCome = futureMonthNotice(day, today);
   const writable = day < today ? day : today;
   return (
     <ScrollView contentContainerStyle={styles.fill}>
-      {monthOf(day) > monthOf(today) ? (
-        <EmptyState
-          icon="future"
-          title={`${name} is still to come`}
-          message="Its stickers will pile up here."
-        />
+      {toCome ? (
+        <EmptyState {...toCome} />
       ) : (
         <EmptyState
           icon="library"
-          title={`No stickers in ${name} yet`}
+          title={`No stickers in ${formatDay(day, 'MMMM')} yet`}
           message="Each photo sticker you place lands here, to tilt and shake."
           action={{
             label: `Open ${formatDay(writable, 'D MMMM')}`,

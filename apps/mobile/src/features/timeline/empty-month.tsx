@@ -1,6 +1,7 @@
-import { formatDay, monthOf, type DayKey } from '@stickleaf/types';
+import { formatDay, type DayKey } from '@stickleaf/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { futureMonthNotice } from '../../shared/calendar/future-month';
 import { AppText } from '../../shared/controls/app-text';
 import { useToday } from '../../shared/journal/use-journal';
 import { EmptyState, type EmptyStateProps } from '../../shared/layout/empty-state';
@@ -9,19 +10,11 @@ import { EmptyState, type EmptyStateProps } from '../../shared/layout/empty-stat
 const ROOM_FOR_BADGE = 170;
 
 export function EmptyMonth({ day, room }: { day: DayKey; room: number }): ReactNode {
-  const isFuture = monthOf(day) > monthOf(useToday());
-  const name = formatDay(day, 'MMMM');
-  const notice: EmptyStateProps = isFuture
-    ? {
-        icon: 'future',
-        title: `${name} is still to come`,
-        message: 'Its pages can’t be written yet.',
-      }
-    : {
-        icon: 'calendar',
-        title: `Nothing in ${name} yet`,
-        message: 'Tap a date to open its page.',
-      };
+  const notice: EmptyStateProps = futureMonthNotice(day, useToday()) ?? {
+    icon: 'calendar',
+    title: `Nothing in ${formatDay(day, 'MMMM')} yet`,
+    message: 'Tap a date to open its page.',
+  };
   return (
     <View style={[styles.centre, { minHeight: room }]}>
       {room >= ROOM_FOR_BADGE ? (
