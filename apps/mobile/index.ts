@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { Root } from './root';
 import { createServices } from './src/application/create-services';
 import { createPhoneFiles } from './src/infrastructure/phone/phone-files';
+import { phoneKeyValues } from './src/infrastructure/phone/phone-key-values';
 import { phoneLock } from './src/infrastructure/phone/phone-lock';
 import { phoneMotion } from './src/infrastructure/phone/phone-motion';
 import { phonePhotoLibrary } from './src/infrastructure/phone/phone-photo-library';
@@ -15,7 +15,7 @@ import { loadPhoneSubjectModel } from './src/infrastructure/phone/phone-subject-
 void preventAutoHideAsync();
 
 const services = createServices({
-  keyValues: AsyncStorage,
+  keyValues: phoneKeyValues,
   files: createPhoneFiles('document', 'stickleaf'),
   scratchFiles: createPhoneFiles('cache', 'scratch'),
   photoLibrary: phonePhotoLibrary,

@@ -1,10 +1,13 @@
+import { readFileSync } from 'node:fs';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import { NativeModules, Platform } from 'react-native';
 import { excludeFromBackup } from '../../apps/mobile/modules/backup-exclusion';
 import { createPhoneFiles } from '../../apps/mobile/src/infrastructure/phone/phone-files';
+import { phoneKeyValues } from '../../apps/mobile/src/infrastructure/phone/phone-key-values';
 import { phoneLock } from '../../apps/mobile/src/infrastructure/phone/phone-lock';
 import { loadPhoneSubjectModel } from '../../apps/mobile/src/infrastructure/phone/phone-subject-model';
 
@@ -31,6 +34,14 @@ describe('files', () => {
     expect(await files.list('')).toEqual(['a']);
     expect(await files.list('a/b')).toEqual(['50% café.json']);
     expect(await files.uri('a/image.png')).toBe(`${Paths.document.uri}journal/a/image.png`);
+  });
+
+  test('text that was cut inside a character can still be read', async () => {
+    // As on iOS. The in-memory file system would forgive it.
+    const text = jest.spyOn(File.prototype, 'text').mockRejectedValue(new Error('Not UTF-8'));
+    await files.write('torn', new TextEncoder().encode('한글 🌿').slice(0, -1));
+    expect(await files.readText('torn')).toBe('한글 \ufffd');
+    text.mockRestore();
   });
 
   test('what is missing is no error', async () => {
@@ -73,6 +84,26 @@ describe('files', () => {
     await files.remove('');
     await files.write('page', 'third');
     expect(excludeFromBackup).toHaveBeenCalledTimes(3);
+  });
+});
+
+describe('key values', () => {
+  const records = { short: '[\n{"text":"한글 🌿 "}\n]', long: JSON.stringify('a'.repeat(2000)) };
+  beforeEach(async () => {
+    for (const [key, text] of Object.entries(records)) await phoneKeyValues.setItem(key, text);
+  });
+
+  test('a record reads back as it was written, until it is removed', async () => {
+    expect(await phoneKeyValues.multiGet(['short', 'long'])).toEqual(Object.entries(records));
+    await phoneKeyValues.multiRemove(['short']);
+    expect(await phoneKeyValues.multiGet(['short'])).toEqual([['short', null]]);
+    expect(await phoneKeyValues.getAllKeys()).toEqual(['long']);
+  });
+
+  test('no record is short enough for iOS to keep it in the manifest', async () => {
+    const source = 'node_modules/@react-native-async-storage/async-storage/ios/RNCAsyncStorage.mm';
+    const [, threshold] = /RCTInlineValueThreshold = (\d+)/.exec(readFileSync(source, 'utf8'));
+    expect((await AsyncStorage.getItem('short')).length).toBeGreaterThan(Number(threshold));
   });
 });
 

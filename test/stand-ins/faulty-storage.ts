@@ -48,12 +48,15 @@ export class FaultyStorage {
       uri: files.uri,
       freeBytes: async () => this.freeBytes(),
       move: (from, to) => this.write(0, () => files.move(from, to)),
-      write: (path, content) =>
-        this.write(
-          content.length,
-          () => files.write(path, content),
-          () => files.write(path, content.slice(0, Math.min(content.length / 2, this.freeBytes()))),
-        ),
+      write: (path, content) => {
+        // A disk tears between any two bytes, also inside a character.
+        const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+        return this.write(
+          bytes.length,
+          () => files.write(path, bytes),
+          () => files.write(path, bytes.slice(0, Math.min(bytes.length / 2, this.freeBytes()))),
+        );
+      },
       remove: (path) =>
         this.write(
           0,

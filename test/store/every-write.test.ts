@@ -87,3 +87,17 @@ describe.each(Object.entries(CHANGES))('%s', (_, change) => {
     }
   });
 });
+
+test('a write that tears inside a character is a change that never began', async () => {
+  const { storage } = await launchWithContent();
+  let tornCharacters = 0;
+  for (let letters = 0; letters < 4; letters++) {
+    const app = await launch(storage.copy());
+    app.storage.arm('stopHalfway', 1);
+    await app.journal.addNote('2026-01-01', note('👨‍👩‍👧'.repeat(50) + 'a'.repeat(letters)));
+    const pending = await app.storage.disk.readText('journal/pending.json');
+    if (pending!.endsWith('\ufffd')) tornCharacters++;
+    expect(await contentOf(app.storage)).toBe(await contentOf(storage));
+  }
+  expect(tornCharacters).toBeGreaterThan(0);
+});

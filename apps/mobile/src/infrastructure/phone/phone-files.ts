@@ -26,10 +26,15 @@ export function createPhoneFiles(place: 'document' | 'cache', name: string): Fil
   const ifThere = <T extends File | Directory>(entry: T): T | null => (entry.exists ? entry : null);
   const entryAt = (path: string): File | Directory | null =>
     ifThere(folderAt(path)) ?? ifThere(fileAt(path));
+  const readBytes: FileStore['readBytes'] = async (path) => ifThere(fileAt(path))?.bytes() ?? null;
 
   return {
-    readBytes: async (path) => ifThere(fileAt(path))?.bytes() ?? null,
-    readText: async (path) => ifThere(fileAt(path))?.text() ?? null,
+    readBytes,
+    async readText(path) {
+      // On iOS `File.text` throws if a torn write ended inside a character.
+      const bytes = await readBytes(path);
+      return bytes && new TextDecoder().decode(bytes);
+    },
     async write(path, content) {
       const file = fileAt(path);
       file.parentDirectory.create(IF_MISSING);
