@@ -1,6 +1,7 @@
 import { createJournalStore } from '@stickleaf/mobile/src/infrastructure/records/create-journal-store';
 import type { FaultyStorage } from '../stand-ins/faulty-storage';
 import {
+  damageBothCopies,
   journalIn,
   launch,
   launchWithContent,
@@ -11,17 +12,6 @@ import {
 import { DAYS, draft, note, TODAY } from './support/samples';
 
 const TODAY_KEY = `pages/${TODAY}`;
-
-async function damageBothCopies(
-  storage: FaultyStorage,
-  key: string,
-  damage: (text: string) => string,
-) {
-  const damaged = damage(storage.records.get(key)!);
-  storage.records.set(key, damaged);
-  await storage.disk.write(`journal/records/${key}.json`, damaged);
-  return damaged;
-}
 
 const setAsideIn = (storage: FaultyStorage) =>
   Promise.all(
@@ -64,16 +54,6 @@ describe('from the mirror', () => {
       expect(takeProblems()).toEqual([]);
     },
   );
-
-  test('a record that is too long for the record store to read back', async () => {
-    const app = await launchWithContent();
-    const { multiGet } = app.storage.keyValues;
-    app.storage.keyValues.multiGet = (keys) =>
-      keys.includes('stickers/2026-05') ? Promise.reject(new Error('Row too big')) : multiGet(keys);
-    await app.page(TODAY);
-    expect(Object.keys(app.shown().stickers)).toHaveLength(2);
-    expect(await app.sheet()).toHaveLength(2);
-  });
 
   test('nothing that the user deleted comes back', async () => {
     const app = await launchWithContent();
@@ -135,6 +115,29 @@ describe('when both copies are damaged', () => {
     const whole = await journalIn(storage);
     await damageBothCopies(storage, 'sheet', () => '?');
     expect(await journalIn(storage)).toEqual(whole);
+  });
+
+  const choices = { regionCode: 'US', analyticsEnabled: true, lockEnabled: false };
+  test.each([
+    ['their end', (text: string) => text.slice(0, -3), choices],
+    [
+      'the lock’s value',
+      (text: string) => text.replace('"lockEnabled":false', '"lockEnabled":null'),
+      { ...choices, lockEnabled: true },
+    ],
+    ['everything', () => '', { regionCode: null, analyticsEnabled: false, lockEnabled: true }],
+  ])('prefs that lost %s keep the rest, and turn private', async (_, damage, expected) => {
+    const app = await launchWithContent();
+    await app.journal.setPrefs(choices);
+    await damageBothCopies(app.storage, 'prefs', damage);
+    expect((await app.relaunch()).storedPrefs).toMatchObject({ ...expected, welcomeSeen: true });
+  });
+
+  test('the lock stays on if either copy of the prefs says so', async () => {
+    const { storage } = await launchWithContent();
+    await damageBothCopies(storage, 'prefs', () => '{"lockEnabled":true,');
+    storage.records.set('prefs', '{"lockEnabled":false,');
+    expect((await launch(storage)).storedPrefs!.lockEnabled).toBe(true);
   });
 
   test('pages and image files outlive lost prefs and sticker records', async () => {

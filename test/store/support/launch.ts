@@ -95,12 +95,25 @@ export function withRecordsWiped(storage: FaultyStorage) {
   return wiped;
 }
 
+export const mirrorOf = (key: string) => `journal/records/${key}.json`;
+
+export async function damageBothCopies(
+  storage: FaultyStorage,
+  key: string,
+  damage: (text: string) => string,
+) {
+  const damaged = damage(storage.records.get(key)!);
+  storage.records.set(key, damaged);
+  await storage.disk.write(mirrorOf(key), damaged);
+  return damaged;
+}
+
 /** Keys that differ from their mirror, and files that belong to no key or sticker. */
 export async function leftovers(storage: FaultyStorage) {
   const strays = new Set(storage.paths().filter((path) => path !== 'journal/reserve'));
   const found = [];
   for (const [key, text] of storage.records) {
-    const mirror = `journal/records/${key}.json`;
+    const mirror = mirrorOf(key);
     if (key === 'discards' || text !== (await storage.disk.readText(mirror))) found.push(key);
     for (const path of [mirror, ...(text.match(/journal\/images\/[^"]+/g) ?? [])])
       strays.delete(path);

@@ -1,28 +1,17 @@
-import { dayOfTimestamp, type Prefs, type Services } from '@stickleaf/types';
+import type { Services } from '@stickleaf/types';
 import { loadAsync } from 'expo-font';
 import { fontAssets } from '../../shared/font-assets';
 import { createHolidayCalendar } from '../../shared/holidays/create-holiday-calendar';
 import { createJournal } from '../../shared/journal/create-journal';
 import type { AppServices } from '../../shared/services';
 import { onlyWhenAllowed } from './counting';
-
-function firstPrefs({ clock, deviceRegion, holidaySource }: Services): Prefs {
-  const region = deviceRegion();
-  return {
-    welcomeSeen: false,
-    firstStickerTipDone: false,
-    regionCode: holidaySource.regions.some(({ code }) => code === region) ? region : null,
-    analyticsEnabled: true,
-    lockEnabled: false,
-    lastOpenedDay: dayOfTimestamp(clock.now()),
-  };
-}
+import { firstPrefs } from './first-prefs';
 
 export async function startUp(services: Services): Promise<AppServices | 'newerFormat'> {
   const [opened] = await Promise.all([services.store.open(), loadAsync(fontAssets)]);
   if (opened.status === 'newerFormat') return opened.status;
 
-  const prefs = opened.prefs ?? firstPrefs(services);
+  const prefs = opened.prefs ?? (await firstPrefs(services));
   // On a full phone the journal still opens, and the next change of prefs stores these too.
   if (!opened.prefs) await services.store.savePrefs(prefs).catch(() => undefined);
 

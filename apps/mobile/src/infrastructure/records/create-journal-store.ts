@@ -12,12 +12,9 @@ import { checkFormat, formatChange, refillRecordStore } from './journal-format';
 import { COUNTERS_KEY, holidaysKey, PREFS_KEY } from './journal-layout';
 import { daysShowing, listDays, onlyRemoves, pageChange, readPages } from './page-records';
 import { countersRecord, holidaysRecord, prefsRecord } from './record-schemas';
-import { countStickers, listStickerMonths, readStickerMonth, readStickers } from './sheet-records';
+import { createSheetRecords } from './sheet-records';
 import { createStickerChanges } from './sticker-changes';
-import { createTurns, inManyTurns, type InTurn } from './turns';
-
-/** For tidying that the journal reads correctly without, and that the next launch takes up. */
-const leaveForLater = (): void => undefined;
+import { createTurns, inManyTurns, leaveForLater, type InTurn } from './turns';
 
 function throwUnfinished(cause?: unknown): never {
   throw new UnfinishedChangeError('The change stands, but a write failed', { cause });
@@ -27,14 +24,15 @@ export function createJournalStore({
   keyValues,
   files,
 }: Pick<Device, 'keyValues' | 'files'>): JournalStore {
-  const records = createCheckedRecords(keyValues, files);
-  const space = createFreeSpace(files);
-  const stickers = createStickerChanges(records, files, space);
-  const deleteAll = createDeleteAll(records, keyValues, files);
   const nextTurn = createTurns();
-
   const inTurn: InTurn = (task) =>
     nextTurn(() => (deleteAll.isUnfinished() ? deleteAll.finish().then(task) : task()));
+
+  const records = createCheckedRecords(keyValues, files, inTurn);
+  const sheet = createSheetRecords(records, files);
+  const space = createFreeSpace(files);
+  const stickers = createStickerChanges(records, sheet, files, space);
+  const deleteAll = createDeleteAll(records, keyValues, files);
 
   const write: InTurn = (task) =>
     inTurn(async () => {
@@ -53,7 +51,7 @@ export function createJournalStore({
     await deleteAll.finish();
     await records.finish().catch(leaveForLater);
     if (format === 'unmarked') await space.makeRoomFor(() => records.commit(formatChange));
-    if (format === 'wiped') refillRecordStore(records, inTurn).catch(leaveForLater);
+    if (format === 'wiped') refillRecordStore(records, sheet, inTurn).catch(leaveForLater);
     if (await stickers.loadDiscards()) stickers.sweep(inTurn).catch(leaveForLater);
     return { status: 'ready', prefs: await records.read(PREFS_KEY, prefsRecord) };
   }
@@ -78,10 +76,10 @@ export function createJournalStore({
       }),
     listDays: () => inTurn(() => listDays(records)),
 
-    listStickerMonths: () => inTurn(() => listStickerMonths(records)),
-    readStickerMonth: (month) => inTurn(() => readStickerMonth(records, month)),
-    readStickers: (ids) => inTurn(() => readStickers(records, ids)),
-    countStickers: () => inTurn(() => countStickers(records)),
+    listStickerMonths: () => inTurn(sheet.listMonths),
+    readStickerMonth: (month) => inTurn(() => sheet.readMonth(month)),
+    readStickers: (ids) => inTurn(() => sheet.readStickers(ids)),
+    countStickers: () => inTurn(sheet.count),
     addSticker: (...details) => write(() => space.guard(() => stickers.add(...details))),
     async listDaysWithSticker(id) {
       const days = await inTurn(() => listDays(records));

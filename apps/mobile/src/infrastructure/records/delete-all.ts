@@ -42,9 +42,13 @@ export function createDeleteAll(
   let unfinished: { keptPrefs?: Prefs } | null = null;
 
   async function prefsLeftBehind(): Promise<Prefs | null> {
-    const prefs =
-      (await records.read(PREFS_KEY, prefsRecord)) ??
-      prefsRecord.decode(await files.readText(mirrorPath(PREFS_KEY, DELETED_FOLDER)));
+    const copies = [
+      ...(await records.readStored([PREFS_KEY])),
+      await records.readMirror(PREFS_KEY),
+      await files.readText(mirrorPath(PREFS_KEY, DELETED_FOLDER)),
+    ].filter((copy) => typeof copy === 'string');
+    if (copies.length === 0) return null;
+    const prefs = copies.map(prefsRecord.decode).find(Boolean) ?? prefsRecord.salvage(copies);
     return prefs && prefsAfterDeleteAll(prefs);
   }
 

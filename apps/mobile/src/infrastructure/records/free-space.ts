@@ -23,9 +23,11 @@ export function createFreeSpace(files: FileStore): FreeSpace {
     ((await files.freeBytes()) ?? Infinity) < LEAST_FREE_BYTES;
 
   async function keepReserve(): Promise<void> {
+    if (hasReserve) return;
     try {
-      hasReserve ||= (await files.list(JOURNAL_FOLDER)).includes(RESERVE_NAME);
-      if (!hasReserve) await files.write(RESERVE_FILE, new Uint8Array(MEGABYTE));
+      const isWhole = (await files.readBytes(RESERVE_FILE))?.length === MEGABYTE;
+      if (!isWhole) await files.write(RESERVE_FILE, new Uint8Array(MEGABYTE));
+      hasReserve = true;
     } catch {
       // It holds nothing of the user's, and the next save tries again.
     }

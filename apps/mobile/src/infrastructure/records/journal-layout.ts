@@ -1,4 +1,4 @@
-import type { DayKey, MonthKey, Sticker } from '@stickleaf/types';
+import type { DayKey, MonthKey, Sticker, Timestamp } from '@stickleaf/types';
 
 /** Raise it with any change that an older app would misread. docs/storage.md describes it. */
 export const FORMAT = 1;
@@ -15,6 +15,8 @@ export type KeyGroup = 'pages' | 'stickers' | 'holidays';
 export const pageKey = (day: DayKey): string => `pages/${day}`;
 export const dayOfPageKey = (key: string): DayKey => key.slice('pages/'.length) as DayKey;
 export const stickerMonthKey = (month: MonthKey): string => `stickers/${month}`;
+export const monthOfStickerKey = (key: string): MonthKey =>
+  key.slice('stickers/'.length) as MonthKey;
 export const holidaysKey = (countryCode: string, year: number): string =>
   `holidays/${countryCode}-${year}`;
 
@@ -36,7 +38,7 @@ export function imagePathsOf(stickerId: string): Pick<Sticker, 'imagePath' | 'th
 }
 
 /** A version 7 UUID begins with the time it was made, so an id names the month that holds it. */
-export function monthOfStickerId(id: string): MonthKey {
-  const madeAt = parseInt(id.slice(0, 8) + id.slice(9, 13), 16);
-  return new Date(madeAt).toISOString().slice(0, 7) as MonthKey;
-}
+export const timeOfStickerId = (id: string): Timestamp =>
+  new Date(parseInt(id.slice(0, 8) + id.slice(9, 13), 16)).toISOString();
+export const monthOfStickerId = (id: string): MonthKey =>
+  timeOfStickerId(id).slice(0, 7) as MonthKey;

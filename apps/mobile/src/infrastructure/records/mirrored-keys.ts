@@ -2,10 +2,12 @@ import type { FileStore, KeyValueStore } from '@stickleaf/types';
 import { mirrorFolder, mirrorPath, PENDING_FILE, type KeyGroup } from './journal-layout';
 import { changeRecord, type Change } from './record-schemas';
 
-/** The record store, with every key copied to a file. Calls must not overlap. */
+/** The record store, with every key copied to a file. A write must not overlap another. */
 export interface MirroredKeys {
-  /** What the record store holds. */
-  readStored(keys: readonly string[]): Promise<(string | null)[]>;
+  /** What the record store holds: `null` for no record, and `undefined` where it doesn't answer. */
+  readStored(keys: readonly string[]): Promise<(string | null | undefined)[]>;
+  /** The keys that the record store names, if it answers. */
+  listStored(): Promise<readonly string[]>;
   readMirror(key: string): Promise<string | null>;
   /** The keys that either side knows. */
   list(group: KeyGroup): Promise<string[]>;
@@ -21,10 +23,25 @@ export interface MirroredKeys {
 export function createMirroredKeys(keyValues: KeyValueStore, files: FileStore): MirroredKeys {
   let unfinished: Change | null = null;
 
-  function latest(key: string, written: string | null): string | null {
+  function latest<Written>(key: string, written: Written): Written | string | null {
     const pending = unfinished?.[key];
     return pending === undefined ? written : pending;
   }
+
+  const readStored: MirroredKeys['readStored'] = async (keys) => {
+    try {
+      const stored = new Map(keys.length > 0 ? await keyValues.multiGet(keys) : []);
+      return keys.map((key) => latest(key, stored.get(key) ?? null));
+    } catch {
+      if (keys.length === 1) return keys.map((key) => latest(key, undefined));
+      // One bad row fails a whole call, and AsyncStorage merges calls that are made together.
+      const texts = [];
+      for (const key of keys) texts.push(...(await readStored([key])));
+      return texts;
+    }
+  };
+
+  const listStored: MirroredKeys['listStored'] = () => keyValues.getAllKeys().catch(() => []);
 
   // Every step can be repeated, and the pending file outlives them all, so a stop tears nothing.
   async function finish(): Promise<void> {
@@ -52,16 +69,11 @@ export function createMirroredKeys(keyValues: KeyValueStore, files: FileStore): 
   return {
     finish,
     isUnfinished: () => unfinished !== null,
-    async readStored(keys) {
-      const stored = new Map(keys.length > 0 ? await keyValues.multiGet(keys) : []);
-      return keys.map((key) => latest(key, stored.get(key) ?? null));
-    },
+    readStored,
+    listStored,
     readMirror: async (key) => latest(key, await files.readText(mirrorPath(key))),
     async list(group) {
-      const [stored, names] = await Promise.all([
-        keyValues.getAllKeys(),
-        files.list(mirrorFolder(group)),
-      ]);
+      const [stored, names] = await Promise.all([listStored(), files.list(mirrorFolder(group))]);
       const mirrored = names
         .filter((name) => name.endsWith('.json'))
         .map((name) => `${group}/${name.slice(0, -'.json'.length)}`);

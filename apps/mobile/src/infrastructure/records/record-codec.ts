@@ -5,7 +5,7 @@ export interface Codec<T> {
   /** Throws rather than write what could not be read again. */
   encode(value: Readonly<T>): string;
   /** `null` unless all of the text is sound. */
-  decode(text: string | null): T | null;
+  decode(text: string | null | undefined): T | null;
   /** Whatever is still sound in damaged copies of one record. */
   salvage(copies: readonly string[]): T | null;
 }
@@ -37,6 +37,22 @@ export function valueCodec<T>(schema: v.GenericSchema<T>): Codec<T> {
       return v.is(schema, value) ? value : null;
     },
     salvage: () => null,
+  };
+}
+
+/** An object of flags and codes. A field that damaged copies lack, or differ on, falls back. */
+export function fieldsCodec<T extends object>(schema: v.GenericSchema<T>, fallback: T): Codec<T> {
+  return {
+    ...valueCodec(schema),
+    salvage: (copies) =>
+      Object.keys(fallback).reduce((record, name) => {
+        const field = new RegExp(`"${name}":(true|false|null|"[\\w-]*")`);
+        const [value, ...others] = copies
+          .map((copy) => parseJson(field.exec(copy)?.[1] ?? ''))
+          .filter((found) => v.is(schema, { ...record, [name]: found }));
+        const isKnown = value !== undefined && others.every((other) => other === value);
+        return isKnown ? { ...record, [name]: value } : record;
+      }, fallback),
   };
 }
 

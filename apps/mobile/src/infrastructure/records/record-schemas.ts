@@ -11,7 +11,7 @@ import {
   type Sticker,
 } from '@stickleaf/types';
 import * as v from 'valibot';
-import { listCodec, valueCodec } from './record-codec';
+import { fieldsCodec, listCodec, valueCodec } from './record-codec';
 
 const between = (least: number, most: number) =>
   v.pipe(v.number(), v.minValue(least), v.maxValue(most));
@@ -26,6 +26,8 @@ const timestamp = v.pipe(v.string(), v.isoTimestamp());
 const dayKey = matching<DayKey>(/^\d{4}-\d\d-\d\d$/);
 const monthKey = matching<MonthKey>(/^\d{4}-\d\d$/);
 const stickerId = matching(/^[\da-f]{8}-[\da-f]{4}-7[\da-f]{3}-[\da-f]{4}-[\da-f]{12}$/);
+
+export const isStickerId = (id: string): boolean => v.is(stickerId, id);
 
 const placed = {
   id: text,
@@ -90,7 +92,7 @@ export const sheetRecord = valueCodec<SheetSummary>(
 /** Stickers that are not on the sheet, but whose files or placements may still be there. */
 export const discardsRecord = valueCodec<string[]>(v.array(stickerId));
 
-export const prefsRecord = valueCodec<Prefs>(
+export const prefsRecord = fieldsCodec<Prefs>(
   v.object({
     welcomeSeen: v.boolean(),
     firstStickerTipDone: v.boolean(),
@@ -99,6 +101,15 @@ export const prefsRecord = valueCodec<Prefs>(
     lockEnabled: v.boolean(),
     lastOpenedDay: dayKey,
   }),
+  // Damage must not unlock the journal, or turn statistics back on.
+  {
+    welcomeSeen: true,
+    firstStickerTipDone: true,
+    regionCode: null,
+    analyticsEnabled: false,
+    lockEnabled: true,
+    lastOpenedDay: '1970-01-01',
+  },
 );
 
 export const holidaysRecord = valueCodec<HolidayCache>(

@@ -11,7 +11,7 @@ import type { FreeSpace } from './free-space';
 import { DISCARDS_KEY, imagePathsOf } from './journal-layout';
 import { listDays, pageChange, readPages } from './page-records';
 import { discardsRecord, type Change } from './record-schemas';
-import { sheetChange } from './sheet-records';
+import type { SheetRecords } from './sheet-records';
 import { inManyTurns, type InTurn } from './turns';
 
 /**
@@ -36,13 +36,11 @@ const discardsChange = (ids: string[]): Change => ({
 
 export function createStickerChanges(
   records: CheckedRecords,
+  sheet: SheetRecords,
   files: FileStore,
   space: FreeSpace,
 ): StickerChanges {
   const discarded = new Set<string | null>();
-
-  const readDiscards = async (): Promise<string[]> =>
-    (await records.read(DISCARDS_KEY, discardsRecord)) ?? [];
 
   const withoutDiscards = (page: readonly Placement[]): Placement[] =>
     page.filter(({ stickerId }) => !discarded.has(stickerId));
@@ -51,7 +49,7 @@ export function createStickerChanges(
     space.makeRoomFor(() => records.commit(change));
 
   async function removeImages(): Promise<string[]> {
-    const ids = await readDiscards();
+    const ids = await sheet.readDiscards();
     for (const path of ids.flatMap((id) => Object.values(imagePathsOf(id)))) {
       await files.remove(path);
     }
@@ -62,9 +60,9 @@ export function createStickerChanges(
     withoutDiscards,
     async add(id, createdAt, { imagePng, thumbPng, width, height, source, kind, outline }, page) {
       const sticker = { id, ...imagePathsOf(id), width, height, source, kind, createdAt, outline };
-      const discards = (await readDiscards()).filter((other) => other !== id);
+      const discards = (await sheet.readDiscards()).filter((other) => other !== id);
       const change = {
-        ...(await sheetChange(records, id, sticker)),
+        ...(await sheet.change(id, sticker)),
         ...(page && pageChange(page)),
         ...discardsChange(discards),
       };
@@ -76,13 +74,13 @@ export function createStickerChanges(
     },
     async discard(id) {
       await commitRemoval({
-        ...discardsChange([...(await readDiscards()), id]),
-        ...(await sheetChange(records, id, null)),
+        ...discardsChange([...(await sheet.readDiscards()), id]),
+        ...(await sheet.change(id, null)),
       });
       discarded.add(id);
     },
     async loadDiscards() {
-      const ids = await readDiscards();
+      const ids = await sheet.readDiscards();
       for (const id of ids) discarded.add(id);
       return ids.length > 0;
     },
@@ -100,7 +98,7 @@ export function createStickerChanges(
         }
       });
       await inTurn(async () => {
-        const left = (await readDiscards()).filter((id) => !swept.includes(id));
+        const left = (await sheet.readDiscards()).filter((id) => !swept.includes(id));
         await commitRemoval(discardsChange(left));
       });
     },

@@ -4,6 +4,9 @@ export type InTurn = <T>(task: () => Promise<T>) => Promise<T>;
 /** Few enough records that neither the screen nor a save waits long for one turn. */
 const RECORDS_PER_TURN = 40;
 
+/** For a `catch` on tidying that the journal reads correctly without, and that is tried again. */
+export const leaveForLater = (): void => undefined;
+
 export function createTurns(): InTurn {
   let last: Promise<unknown> = Promise.resolve();
   return (task) => {

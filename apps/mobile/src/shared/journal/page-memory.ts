@@ -77,15 +77,23 @@ export function createPageMemory({
     });
   }
 
+  /** A page that can't be read must not keep its neighbours shut. */
+  async function readWhatOpens(days: readonly DayKey[]): Promise<void> {
+    try {
+      await read(days);
+    } catch {
+      if (days.length === 1) return tellReadFailed();
+      for (const day of days) await readWhatOpens([day]);
+    }
+  }
+
   async function load(days: readonly DayKey[]): Promise<void> {
     const { pages } = state.getState();
     const unread = [...new Set(days)].filter((day) => !pages[day] && !reading.has(day));
     if (unread.length > 0) {
-      const done: Promise<void> = read(unread)
-        .catch(tellReadFailed)
-        .finally(() => {
-          for (const day of unread) if (reading.get(day) === done) reading.delete(day);
-        });
+      const done: Promise<void> = readWhatOpens(unread).finally(() => {
+        for (const day of unread) if (reading.get(day) === done) reading.delete(day);
+      });
       for (const day of unread) reading.set(day, done);
     }
     await Promise.all(days.map((day) => reading.get(day)));
