@@ -47,6 +47,19 @@ describe('deleting a sticker', () => {
     expect(page.map(({ text }) => text)).toEqual([`Secret of ${DAYS[2]}`, 'Meanwhile']);
   });
 
+  test.each([1, 2])('that fails at write %p keeps its placement and an edit', async (nthWrite) => {
+    const app = await launchWithContent();
+    const [page, sticker] = [await app.page(TODAY), await onThreePages(app)];
+    app.storage.arm('fail', nthWrite);
+    const [deleted, id] = await Promise.all([
+      app.journal.deleteSticker(sticker.id),
+      app.journal.addNote(TODAY, note('Meanwhile')),
+    ]);
+    expect([deleted, takeProblems()]).toEqual([false, ['That couldn’t be saved']]);
+    expect(app.shown().pages[TODAY]).toMatchObject([...page, { id }]);
+    expect(await (await app.relaunch()).page(TODAY)).toEqual(app.shown().pages[TODAY]);
+  });
+
   test('is not what removing a placement does', async () => {
     const app = await launchWithContent();
     for (const { id } of await app.page(TODAY)) await app.journal.removePlacement(TODAY, id);
@@ -144,6 +157,14 @@ describe('free space', () => {
     }
     expect(itemsLeft).toEqual([6, 6, 3, 0]);
     expect(takeProblems()).toEqual([]);
+  });
+
+  test.each([0, 10])('a reserve torn at %p bytes is whole after the next save', async (length) => {
+    const app = await launchWithContent();
+    await app.storage.disk.write('journal/reserve', new Uint8Array(length));
+    await app.journal.addNote(TODAY, note('Any save'));
+    app.storage.leaveFree(0);
+    expect(await app.journal.deleteSticker((await onThreePages(app)).id)).toBe(true);
   });
 
   test('Delete all works on a full phone even with no reserve', async () => {

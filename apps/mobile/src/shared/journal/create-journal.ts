@@ -130,7 +130,7 @@ export function createJournal(
       const days = await store.listDaysWithSticker(stickerId).catch(tellReadFailed);
       return days ? days.length : null;
     },
-    deleteSticker: (id) => editor.whenFree(() => deleteSticker(parts, memory, sheet, id)),
+    deleteSticker: (id) => deleteSticker(parts, memory, sheet, editor, id),
     deleteEverything: () =>
       editor.alone(async () => {
         try {

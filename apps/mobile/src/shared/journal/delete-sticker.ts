@@ -2,6 +2,7 @@ import type { DayKey, Placement } from '@stickleaf/types';
 import type { JournalState } from './journal';
 import { acceptUnfinished, tellSaveFailed } from './journal-notices';
 import type { JournalParts } from './journal-parts';
+import type { PageEditor } from './page-editor';
 import { without } from './page-edits';
 import type { PageMemory } from './page-memory';
 import type { StickerSheet } from './sticker-sheet';
@@ -20,7 +21,7 @@ function withoutSticker(
 }
 
 /** Takes a sticker off the sheet, the pages and the undo history at once, then deletes it. */
-export async function deleteSticker(
+async function deleteOptimistically(
   { store, state, saves, deletedStickerIds }: JournalParts,
   memory: PageMemory,
   sheet: StickerSheet,
@@ -53,4 +54,25 @@ export async function deleteSticker(
     await memory.load(Object.keys(pages) as DayKey[]);
     return false;
   }
+}
+
+/**
+ * An edit saves its page as shown, without the sticker. So edits are held back until the delete
+ * is sure to stand, or has been taken back, but not while the store searches every page.
+ */
+export async function deleteSticker(
+  parts: JournalParts,
+  memory: PageMemory,
+  sheet: StickerSheet,
+  editor: PageEditor,
+  stickerId: string,
+): Promise<boolean> {
+  const { deleted } = await editor.alone(async () => {
+    const deleted = deleteOptimistically(parts, memory, sheet, stickerId);
+    // The store answers in order, so this comes after the write that decides the delete.
+    const left = await parts.store.readStickers([stickerId]).catch(() => null);
+    if (left?.length !== 0) await deleted;
+    return { deleted };
+  });
+  return deleted;
 }

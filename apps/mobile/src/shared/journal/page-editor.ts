@@ -29,8 +29,6 @@ export interface PageEditor {
   ): Promise<Sticker | null>;
   /** Holds back every edit until the task has ended. */
   alone<T>(task: () => Promise<T>): Promise<T>;
-  /** Starts the task at once, unless edits are being held back. */
-  whenFree<T>(task: () => Promise<T>): Promise<T>;
 }
 
 export function createPageEditor(parts: JournalParts, memory: PageMemory): PageEditor {
@@ -38,13 +36,10 @@ export function createPageEditor(parts: JournalParts, memory: PageMemory): PageE
   const isDeleted = ({ stickerId }: Placement): boolean => deletedStickerIds.has(stickerId);
   let busy: Promise<unknown> | null = null;
 
-  async function whenFree<T>(task: () => Promise<T>): Promise<T> {
+  const alone: PageEditor['alone'] = async (task) => {
     while (busy) await busy;
-    return task();
-  }
-
-  const alone: PageEditor['alone'] = (task) =>
-    whenFree(() => (busy = task().finally(() => (busy = null))));
+    return (busy = task().finally(() => (busy = null)));
+  };
 
   function plan(day: DayKey, revise: Revise): { before: Revision; after: Revision } | Outcome {
     const { pages, history } = state.getState();
@@ -93,7 +88,6 @@ export function createPageEditor(parts: JournalParts, memory: PageMemory): PageE
 
   return {
     alone,
-    whenFree,
     async edit(day, revise, sticker) {
       if (!busy && state.getState().pages[day]) return editInMemory(day, revise, sticker);
       return alone(async () => {
