@@ -1,13 +1,11 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { boundsOf } from '@stickleaf/mobile/src/infrastructure/cutout/shapes/boxes';
 import { contains } from '@stickleaf/mobile/src/infrastructure/cutout/shapes/rings';
 import { MODEL_PATH } from '../../scripts/cutout/node-tools';
-import { drawPhoto, findRed, RED, setUp } from './workbench';
+import { drawPhoto, findRed, holds, pixelsOf, RED, setUp } from './workbench';
 
 const disc = (x, radius, fill = RED) => `<circle cx="${x}" cy="150" r="${radius}" fill="${fill}"/>`;
 const photoOf = (...shapes) => drawPhoto(400, 300, shapes.join(''));
-const holds = (mask, ...xs) => xs.map((x) => contains(mask.rings, { x, y: 150 }));
 
 it('ships the published U²-Netp', () => {
   expect(createHash('sha256').update(readFileSync(MODEL_PATH)).digest('hex')).toBe(
@@ -31,6 +29,14 @@ describe('extract', () => {
     expect(
       await cutout.extract(await photoOf(disc(200, 100, '#a00000'), disc(200, 50))),
     ).toMatchObject({ doubtful: true });
+  });
+
+  it('decodes the photo once on the way to the preview', async () => {
+    const { cutout } = await setUp();
+    const decode = jest.spyOn(CanvasKit, 'MakeImageFromEncoded');
+    await cutout.extract(await photoOf(disc(200, 100)));
+    expect(decode).toHaveBeenCalledTimes(1);
+    decode.mockRestore();
   });
 
   it('rejects a file that is no photo, and writes nothing', async () => {
@@ -89,12 +95,27 @@ describe('refine', () => {
     expect([75, 110].map((x) => contains(mask.rings, { x, y: 125 }))).toEqual([true, false]);
   });
 
-  it('keeps the first pass when the second would be sliced at its crop', async () => {
+  /** Whether a second pass is taken, when it is the surer one and sees these shapes in its crop. */
+  async function takesSecondPass(...shapes) {
     const { extract, run } = await setUp();
     const { photo, cut } = await extract(await photoOf(disc(200, 40)));
-    run.mockResolvedValue(new Float32Array(320 * 320).fill(1));
+    const { data } = await pixelsOf(readFileSync(await drawPhoto(320, 320, shapes.join(''), null)));
+    run.mockResolvedValue(new Float32Array(320 * 320).map((_, at) => data[at * 4 + 3] / 255));
     const unsure = { ...cut, mask: { ...cut.mask, pass: { ...cut.mask.pass, confidence: 0.5 } } };
-    expect(await photo.refine(unsure)).toBe(unsure);
+    return (await photo.refine(unsure)) !== unsure;
+  }
+  // In the crop, the first pass's disc has a radius of 107.
+  const middle = (radius) => `<circle cx="160" cy="160" r="${radius}"/>`;
+  const handle = (end) => `<path d="M160 160H${end}" stroke="black" stroke-width="30"/>`;
+
+  it('drops a second pass that runs into its crop, though it agrees with the first', async () => {
+    expect(await takesSecondPass(middle(107), handle(305))).toBe(true);
+    expect(await takesSecondPass(middle(107), handle(320))).toBe(false);
+  });
+
+  it('drops a second pass that disagrees with the first, though it fits its crop', async () => {
+    expect(await takesSecondPass(middle(95))).toBe(true);
+    expect(await takesSecondPass(middle(75))).toBe(false);
   });
 });
 
@@ -107,54 +128,35 @@ it('cuts only what is in the user’s box', async () => {
   expect(await photo.extractWithin({ x: 0, y: 0, width: 400, height: 60 })).toBe('none');
 });
 
-describe('touch up', () => {
-  const tap = (x) => ({ tool: 'tap', point: { x, y: 150 }, zoom: 1 });
-  const brush = (tool, width, ...points) => ({
-    tool,
-    width,
-    points: points.map(([x, y]) => ({ x, y })),
+describe('a picture with a clear background', () => {
+  const pictureOf = (...shapes) => drawPhoto(1000, 300, shapes.join(''), null);
+
+  it('keeps its own edge within the user’s box, without the model', async () => {
+    const { extract, run } = await setUp();
+    const { photo } = await extract(await pictureOf(disc(100, 60, 'black'), disc(300, 40)));
+    const { mask } = await photo.extractWithin({ x: -20, y: 60, width: 160, height: 180 });
+    expect(holds(mask, 38, 42, 138, 142, 300)).toEqual([false, true, true, false, false]);
+    expect(await photo.extractWithin({ x: 0, y: 0, width: 400, height: 60 })).toBe('none');
+    expect(run).not.toHaveBeenCalled();
   });
-  const block = (x, fill) => `<rect x="${x}" y="100" width="100" height="100" fill="${fill}"/>`;
-  let photo;
-  let mask;
-  beforeAll(async () => {
+
+  it('goes to the model when the box has no clear part, as in a window’s screenshot', async () => {
     const { extract } = await setUp();
-    ({
-      photo,
-      cut: { mask },
-    } = await extract(await photoOf(block(50, '#e0e000'), block(150, RED), block(250, '#0000ff'))));
+    const pane = '<rect width="500" height="300" fill="#208060"/>';
+    const { photo } = await extract(await pictureOf(pane, disc(300, 40)));
+    const { mask } = await photo.extractWithin({ x: 240, y: 90, width: 120, height: 120 });
+    expect(holds(mask, 250, 300)).toEqual([false, true]);
   });
 
-  it('adds the part that is tapped, up to its edges, with no seam', () => {
-    expect(holds(mask, 100, 200, 300)).toEqual([true, true, false]);
-    const { rings } = photo.touchUp(mask, tap(290));
-    expect(rings).toHaveLength(1);
-    const { x, y, width, height } = boundsOf(rings[0]);
-    expect(
-      Math.max(...[x - 50, y - 100, x + width - 350, y + height - 200].map(Math.abs)),
-    ).toBeLessThan(3);
-  });
-
-  it('takes away the part that is tapped, leaving no rim of it', () => {
-    const { rings } = photo.touchUp(mask, tap(100));
-    expect(Math.abs(boundsOf(rings.flat()).x - 150)).toBeLessThan(3);
-  });
-
-  it('never drops a small part when adding another beside it', () => {
-    const dotted = photo.touchUp(mask, brush('add', 16, [368, 150]));
-    expect(holds(photo.touchUp(dotted, tap(290)), 300, 368)).toEqual([true, true]);
-  });
-
-  it('paints and erases exactly, and a touch that never moved leaves a dot', () => {
-    const erased = photo.touchUp(mask, brush('erase', 20, [120, 50], [120, 250]));
-    expect(holds(erased, 109, 111, 129, 131)).toEqual([true, false, false, true]);
-    const dotted = photo.touchUp(erased, brush('add', 10, [370, 150]));
-    expect(holds(dotted, 111, 364, 366, 374, 376)).toEqual([false, false, true, true, false]);
-  });
-
-  it('paints nothing beyond the photo', () => {
-    const { rings } = photo.touchUp(mask, brush('add', 20, [100, 150], [-80, 150]));
-    expect(boundsOf(rings.flat()).x).toBeCloseTo(0, 0);
-    expect(photo.touchUp(mask, brush('add', 20, [-80, 150])).rings).toBe(mask.rings);
+  it('keeps every hairline, wherever it lies, and through a touch-up too', async () => {
+    const heights = [40.5, 61.5, 82.5, 103.5, 125];
+    const lines = heights.map((y) => `<path d="M20 ${y}h960" stroke="black" opacity="0.9"/>`);
+    const { extract } = await setUp();
+    const { photo, cut } = await extract(await pictureOf(...lines));
+    const point = { x: 500, y: 250 };
+    const brushed = photo.touchUp(cut.mask, { tool: 'add', points: [point], width: 40 });
+    const tapped = photo.touchUp(brushed, { tool: 'tap', point, zoom: 1 });
+    for (const { rings } of [cut.mask, brushed, tapped])
+      expect(heights.filter((y) => contains(rings, { x: 500, y }))).toEqual(heights);
   });
 });

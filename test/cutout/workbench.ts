@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createCutout } from '@stickleaf/mobile/src/infrastructure/cutout/create-cutout';
+import { contains } from '@stickleaf/mobile/src/infrastructure/cutout/shapes/rings';
 import sharp from 'sharp';
 import { loadNodeTools } from '../../scripts/cutout/node-tools';
 import { createMemoryFiles } from '../stand-ins/memory-files';
@@ -43,6 +44,9 @@ export async function setUp(changes = {}) {
   });
   return { cutout, extract, run, scratchFiles };
 }
+
+/** Whether a mask holds each of these points, along the middle of a photo 300 px high. */
+export const holds = (mask, ...xs) => xs.map((x) => contains(mask.rings, { x, y: 150 }));
 
 export async function pixelsOf(png) {
   const { data, info } = await sharp(Buffer.from(png))

@@ -28,6 +28,8 @@ export interface Mask {
   rings: Ring[];
   /** `null` when the edge is exact, as for a picture with a clear background. */
   pass: ModelPass | null;
+  /** Each area that the user took away. Only a touch on that very area may bring it back. */
+  erased?: Ring[][];
 }
 
 /** A mask drawn as a sticker, in a PNG of this size. */

@@ -12,8 +12,14 @@ import type {
   WorkingCopy,
 } from '@stickleaf/types';
 import { drawSticker, STICKER_SIDE } from './drawing/draw-sticker';
-import { agreementOf, modelInputFor, ringsFromAlpha, ringsFromModel } from './drawing/find-rings';
-import { withPainter, type Painter } from './drawing/painter';
+import {
+  agreementOf,
+  hasClearBackground,
+  modelInputFor,
+  ringsFromAlpha,
+  ringsFromModel,
+} from './drawing/find-rings';
+import { withDecoded, withPainter, type Painter } from './drawing/painter';
 import { toCleanPng } from './drawing/pixels';
 import type { SkiaApi } from './drawing/skia-api';
 import { applyBrush, applyTap } from './drawing/touch-up';
@@ -52,13 +58,17 @@ export async function openPhotoSession(
   const photo = await photoScaler.workingCopy(imagePath, STICKER_SIDE);
   const whole = wholeOf(photo);
 
-  // Only encoded bytes are kept between steps, so no Skia object outlives a call.
+  function paint<Result>(job: (painter: Painter) => Result): Result {
+    folder.assertOpen();
+    return withPainter(skia, job);
+  }
+
+  // Only encoded bytes are kept between calls, so no Skia object outlives one.
   function withImage<Result>(
     copy: WorkingCopy,
-    job: (painter: Painter, image: SkImage) => Result,
-  ): Result {
-    folder.assertOpen();
-    return withPainter(skia, (painter) => job(painter, painter.decode(copy.encoded)));
+    job: (image: SkImage) => Promise<Result>,
+  ): Promise<Result> {
+    return withDecoded(skia, copy.encoded, job);
   }
 
   const spanOf = (box: Box): number => longSide(box) / longSide(photo);
@@ -73,34 +83,34 @@ export async function openPhotoSession(
 
   async function runModel(
     model: SubjectModel,
-    copy: WorkingCopy,
+    image: SkImage,
     frame: Box,
     mirrored = false,
   ): Promise<ModelPass> {
-    const input = withImage(copy, (painter, image) =>
-      modelInputFor(painter, image, photo, frame, mirrored),
-    );
+    const input = paint((painter) => modelInputFor(painter, image, photo, frame, mirrored));
     const probabilities = await model.run(input);
     return { frame, probabilities, confidence: confidenceOf(probabilities) };
   }
 
-  async function draw(mask: Mask, copy: WorkingCopy, doubtful = false): Promise<Cut> {
-    const { png, ...sticker } = withImage(copy, (painter, image) =>
-      drawSticker(painter, image, photo, mask),
-    );
+  async function draw(mask: Mask, image: SkImage, doubtful = false): Promise<Cut> {
+    const { png, ...sticker } = paint((painter) => drawSticker(painter, image, photo, mask));
     const pngPath = await folder.add('sticker.png', png);
     return { ...sticker, pngPath, kind: 'cutout', mask, doubtful };
   }
 
-  async function extractFrom(copy: WorkingCopy, frame: Box): Promise<Extraction> {
+  async function extractFrom(image: SkImage, frame: Box): Promise<Extraction> {
+    if (hasClearBackground(image, photo, frame)) {
+      const rings = paint((painter) => ringsFromAlpha(painter, image, photo, frame));
+      return rings.length === 0 ? 'none' : draw({ rings, pass: null }, image);
+    }
     const model = await loadSubjectModel();
     if (model === 'unsupported') return model;
-    const pass = await runModel(model, copy, frame);
+    const pass = await runModel(model, image, frame);
     // Within a box, the user has said that there is a subject, so a faint one will do.
     if (pass.confidence === 0 && frame === whole) return 'none';
-    const rings = withPainter(skia, (painter) => ringsFromModel(painter, pass));
+    const rings = paint((painter) => ringsFromModel(painter, pass));
     if (rings.length === 0) return 'none';
-    return draw({ rings, pass }, copy, pass.confidence < DOUBTFUL_CONFIDENCE);
+    return draw({ rings, pass }, image, pass.confidence < DOUBTFUL_CONFIDENCE);
   }
 
   /** The mask after a second, closer pass, or the same mask where that doesn't pay or goes wrong. */
@@ -112,8 +122,8 @@ export async function openPhotoSession(
     if (model === 'unsupported') return mask;
     const crop = intersection(padded(bounds, SECOND_PASS_MARGIN * longSide(bounds)), whole);
     // Mirrored, so that its mistakes differ from the first pass's.
-    const second = await runModel(model, photo, crop, true);
-    return withPainter(skia, (painter) => {
+    const second = await withImage(photo, (image) => runModel(model, image, crop, true));
+    return paint((painter) => {
       const rings = ringsFromModel(painter, pass, second);
       const sameSubject = agreementOf(painter, [mask.rings, rings], crop) > LEAST_AGREEMENT;
       return sameSubject && !isSliced(boundsOf(rings.flat()), crop, photo) ? { rings, pass } : mask;
@@ -125,33 +135,32 @@ export async function openPhotoSession(
     width: photo.width,
     height: photo.height,
 
-    async extract() {
-      const rings = withImage(photo, (_, image) => ringsFromAlpha(image));
-      if (!rings) return extractFrom(photo, whole);
-      return rings.length === 0 ? 'none' : draw({ rings, pass: null }, photo);
-    },
+    extract: () => withImage(photo, (image) => extractFrom(image, whole)),
 
     async refine(cut) {
       const bounds = boundsOf(cut.mask.rings.flat());
       const [copy, mask] = await Promise.all([copyFor(bounds), lookAgain(cut.mask, bounds)]);
-      return mask === cut.mask && copy === photo ? cut : draw(mask, copy, cut.doubtful);
+      if (mask === cut.mask && copy === photo) return cut;
+      return withImage(copy, (image) => draw(mask, image, cut.doubtful));
     },
 
-    extractWithin: async (box) => extractFrom(await copyFor(box), intersection(box, whole)),
+    extractWithin: async (box) =>
+      withImage(await copyFor(box), (image) => extractFrom(image, intersection(box, whole))),
 
-    touchUp: (mask, touch) => ({
-      ...mask,
-      rings:
+    touchUp: (mask, touch) =>
+      withPainter(skia, (painter) =>
         touch.tool === 'tap'
-          ? withImage(photo, (painter, image) => applyTap(painter, image, mask, touch))
-          : withPainter(skia, (painter) => applyBrush(painter, photo, mask.rings, touch)),
-    }),
+          ? applyTap(painter, painter.decode(photo.encoded), mask, touch)
+          : applyBrush(painter, photo, mask, touch),
+      ),
 
-    cut: async (mask) => draw(mask, await copyFor(boundsOf(mask.rings.flat()))),
+    cut: async (mask) =>
+      withImage(await copyFor(boundsOf(mask.rings.flat())), (image) => draw(mask, image)),
 
     async cutWhole() {
       const corner = WHOLE_PHOTO_CORNER * Math.min(photo.width, photo.height);
-      const cut = await draw({ rings: [roundedRectangle(photo, corner)], pass: null }, photo);
+      const mask = { rings: [roundedRectangle(photo, corner)], pass: null };
+      const cut = await withImage(photo, (image) => draw(mask, image));
       return { ...cut, kind: 'wholePhoto' };
     },
 

@@ -2,11 +2,11 @@ import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import type { Box, ModelPass, Ring, Size } from '@stickleaf/types';
 import { longSide, wholeOf } from '../shapes/boxes';
 import { MODEL_SIDE, toAlphaPixels, toModelInput } from '../shapes/model-tensors';
-import { areaOf, withoutCrumbs } from '../shapes/rings';
+import { withoutCrumbs } from '../shapes/rings';
 import { trace } from '../shapes/trace';
 import type { Painter } from './painter';
-import { rgbaOf, sizeOf } from './pixels';
-import { AlphaType, BlendMode } from './skia-api';
+import { rgbaOf, sizeOf, traceDrawing } from './pixels';
+import { AlphaType, BlendMode, ClipOp } from './skia-api';
 
 const EDGE_PROBABILITY = 0.5;
 /** In the model's pixels. */
@@ -14,6 +14,10 @@ const SMOOTHING = 1.5;
 const SQUARE = { width: MODEL_SIDE, height: MODEL_SIDE };
 /** Less than this is a photo with clear corners, not a picture with a clear background. */
 const LEAST_CLEAR_SHARE = 0.05;
+/** Along each side. */
+const CLEAR_SAMPLES = 100;
+/** A hairline can lie on any row, and is faint where it lies across two. */
+const OWN_EDGE = { level: 31.5, step: 1 };
 
 function mirror(canvas: SkCanvas, { x, width }: Box): void {
   canvas.translate(2 * x + width, 0);
@@ -56,10 +60,11 @@ export function ringsFromModel(painter: Painter, pass: ModelPass, mirrored?: Mod
   // The model's square stretches the frame, so the blur is stretched alike.
   const sigma = SMOOTHING * longSide(frame);
   const blur = painter.blur(sigma / frame.width, sigma / frame.height);
+  blur.setBlendMode(BlendMode.Src);
   const smooth = painter.render({ ...SQUARE, frame: wholeOf(SQUARE) }, (canvas) =>
     canvas.drawImage(belief, 0, 0, blur),
   );
-  return withoutCrumbs(trace(rgbaOf(smooth), raster, 255 * EDGE_PROBABILITY));
+  return withoutCrumbs(trace(rgbaOf(smooth), raster, { level: 255 * EDGE_PROBABILITY }));
 }
 
 /** The area that two shapes share within a frame, over the area of either. */
@@ -74,11 +79,32 @@ export function agreementOf(painter: Painter, shapes: [Ring[], Ring[]], frame: B
   return either.filter((level) => level > 160).length / either.length;
 }
 
-/** The edge of a picture that has a clear background, or `null` for any other. */
-export function ringsFromAlpha(image: SkImage): Ring[] | null {
-  if (image.getImageInfo().alphaType === (AlphaType.Opaque as number)) return null;
+/** Whether the picture has a clear background, and the box takes in some of it. */
+export function hasClearBackground(image: SkImage, photo: Size, box: Box): boolean {
+  if (image.getImageInfo().alphaType === (AlphaType.Opaque as number)) return false;
+  const rgba = rgbaOf(image);
   const size = sizeOf(image);
-  const rings = trace(rgbaOf(image), { ...size, frame: wholeOf(size) });
-  const area = rings.reduce((sum, ring) => sum + areaOf(ring), 0);
-  return area < (1 - LEAST_CLEAR_SHARE) * size.width * size.height ? rings : null;
+  const spread = (start: number, span: number, scale: number): number[] =>
+    Array.from({ length: CLEAR_SAMPLES }, (_, index) =>
+      Math.floor((start + (span * (index + 0.5)) / CLEAR_SAMPLES) * scale),
+    );
+  return [wholeOf(photo), box].every(({ x, y, width, height }) => {
+    const columns = spread(x, width, size.width / photo.width);
+    const clear = spread(y, height, size.height / photo.height).flatMap((row) =>
+      columns.filter(
+        (column) => (rgba[(row * size.width + column) * 4 + 3] as number) < OWN_EDGE.level,
+      ),
+    );
+    return clear.length >= LEAST_CLEAR_SHARE * CLEAR_SAMPLES ** 2;
+  });
+}
+
+/** A picture's own edge, within a box. */
+export function ringsFromAlpha(painter: Painter, image: SkImage, photo: Size, box: Box): Ring[] {
+  const frame = wholeOf(photo);
+  const draw = (canvas: SkCanvas): void => {
+    canvas.clipRect(box, ClipOp.Intersect, false);
+    painter.stretch(canvas, image, frame);
+  };
+  return traceDrawing(painter, { ...frame, frame }, draw, OWN_EDGE);
 }

@@ -30,13 +30,31 @@ interface Filling {
   erase?: boolean;
 }
 
+function free(made: Disposable[]): void {
+  for (const object of made.reverse()) object.dispose();
+}
+
 /** Lends a painter, then frees all that it made: a browser never collects Skia's objects. */
 export function withPainter<Result>(skia: SkiaApi, job: (painter: Painter) => Result): Result {
   const made: Disposable[] = [];
   try {
     return job(new Painter(skia, made));
   } finally {
-    for (const object of made.reverse()) object.dispose();
+    free(made);
+  }
+}
+
+/** Lends a decoded image to a job of several steps. */
+export async function withDecoded<Result>(
+  skia: SkiaApi,
+  encoded: Uint8Array,
+  job: (image: SkImage) => Promise<Result>,
+): Promise<Result> {
+  const made: Disposable[] = [];
+  try {
+    return await job(new Painter(skia, made).decode(encoded));
+  } finally {
+    free(made);
   }
 }
 

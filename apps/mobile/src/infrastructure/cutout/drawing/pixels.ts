@@ -1,6 +1,6 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import type { Ring, Size } from '@stickleaf/types';
-import { trace, type Raster } from '../shapes/trace';
+import { trace, type Raster, type Tracing } from '../shapes/trace';
 import type { Painter } from './painter';
 import { AlphaType, ColorType } from './skia-api';
 
@@ -23,9 +23,9 @@ export function traceDrawing(
   painter: Painter,
   raster: Raster,
   draw: (canvas: SkCanvas) => void,
-  level?: number,
+  tracing?: Tracing,
 ): Ring[] {
-  return trace(rgbaOf(painter.render(raster, draw)), raster, level);
+  return trace(rgbaOf(painter.render(raster, draw)), raster, tracing);
 }
 
 /** Going through bare premultiplied pixels leaves no metadata, and no colour under a clear pixel. */

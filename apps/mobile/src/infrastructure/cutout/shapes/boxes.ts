@@ -45,10 +45,16 @@ export function overlaps(a: Box, b: Box): boolean {
   return width > 0 && height > 0;
 }
 
+const sidesOf = ({ x, y, width, height }: Box): number[] => [x, y, x + width, y + height];
+
+export function isAlike(a: Box, b: Box, tolerance: number): boolean {
+  const others = sidesOf(b);
+  return sidesOf(a).every((side, index) => Math.abs(side - (others[index] as number)) < tolerance);
+}
+
 /** Whether a shape runs into a side of the crop that is not a side of the photo. */
 export function isSliced(shape: Box, crop: Box, photo: Size): boolean {
   const near = longSide(crop) / 100;
-  const sidesOf = ({ x, y, width, height }: Box): number[] => [x, y, x + width, y + height];
   const [shapeSides, photoSides] = [sidesOf(shape), sidesOf(wholeOf(photo))];
   return sidesOf(crop).some((side, index) => {
     const meets = (sides: number[]): boolean => Math.abs((sides[index] as number) - side) < near;

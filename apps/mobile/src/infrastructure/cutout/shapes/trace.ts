@@ -6,12 +6,21 @@ export interface Raster extends Size {
   frame: Box;
 }
 
-/** Edges are looked for only this often, so that the cost follows their length, not the area. */
-const SEARCH_STEP = 4;
+export interface Tracing {
+  /** The alpha at which an edge lies. */
+  level?: number;
+  /** Edges are looked for this many pixels apart, so a separate part that is thinner can be missed. */
+  step?: number;
+}
+
 const TOLERANCE = 0.12;
 
 /** The rings round every part whose alpha is above the level, by marching squares. */
-export function trace(rgba: Uint8Array, { width, height, frame }: Raster, level = 127.5): Ring[] {
+export function trace(
+  rgba: Uint8Array,
+  { width, height, frame }: Raster,
+  { level = 127.5, step = 4 }: Tracing = {},
+): Ring[] {
   const at = (x: number, y: number): number =>
     x < 0 || y < 0 || x >= width || y >= height ? 0 : (rgba[(y * width + x) * 4 + 3] as number);
   // Inside pixels whose edge to the left (1) or to the right (2) is on a ring already.
@@ -55,14 +64,15 @@ export function trace(rgba: Uint8Array, { width, height, frame }: Raster, level 
   }
 
   const rings: Ring[] = [];
-  for (let y = 0; y < height; y += SEARCH_STEP) {
+  const stride = step * 4;
+  for (let y = 0; y < height; y += step) {
     const row = y * width;
-    let wasInside = false;
-    for (let x = 0; x < width + SEARCH_STEP; x += SEARCH_STEP) {
-      const inside = x < width && (rgba[(row + x) * 4 + 3] as number) > level;
-      if (inside === wasInside) continue;
-      wasInside = inside;
-      let change = x;
+    const end = (row + width) * 4;
+    for (let byte = row * 4 + 3, inside = true; byte < end; inside = !inside) {
+      // Skips to the next pixel that is inside, then to the next that isn't, in turn.
+      while (byte < end && (rgba[byte] as number) > level !== inside) byte += stride;
+      if (byte >= end && inside) break;
+      let change = (byte >> 2) - row;
       while (at(change - 1, y) > level === inside) change--;
       const innerX = inside ? change : change - 1;
       const known = (followed[row + innerX] as number) & (inside ? 1 : 2);
