@@ -15,7 +15,11 @@ function nameOf(photo: string, photos: string[]): string {
   return photos.some((other) => other !== photo && path.parse(other).name === name) ? base : name;
 }
 
-async function writeSticker(cutout: Cutout, file: string, stem: string): Promise<Contact> {
+interface Outcome extends Contact {
+  unreadable?: boolean;
+}
+
+async function writeSticker(cutout: Cutout, file: string, stem: string): Promise<Outcome> {
   const name = path.basename(stem);
   try {
     const photo = await cutout.open(file);
@@ -28,7 +32,7 @@ async function writeSticker(cutout: Cutout, file: string, stem: string): Promise
     await maskImage(cut.mask.rings, photo, uprightSize).toFile(`${stem}.mask.png`);
     return { caption: name, stickerPath };
   } catch (error) {
-    if (error instanceof PhotoError) return { caption: `${name}: can’t be read` };
+    if (error instanceof PhotoError) return { caption: `${name}: can’t be read`, unreadable: true };
     throw error;
   } finally {
     await cutout.close(file);
@@ -45,6 +49,8 @@ async function main(): Promise<void> {
   const contacts = await eachWithProgress(photos, (photo) =>
     writeSticker(cutout, photo, path.join(out, nameOf(photo, photos))),
   );
+  if (contacts.every(({ unreadable }) => unreadable))
+    throw new Error(`No photo in ${folder} could be read.`);
   const sheet = path.join(out, 'contact-sheet.png');
   await writeContactSheet(contacts, sheet);
   const skipped = contacts.filter(({ stickerPath }) => !stickerPath);

@@ -3,11 +3,15 @@ import path from 'node:path';
 import { Presets, SingleBar } from 'cli-progress';
 
 const PHOTO_NAME = /\.(jpe?g|png|webp|gif|avif|hei[cf]|tiff?)$/i;
+/** What `npm run cutout` writes, perhaps among the photos. */
+const OUTPUT_NAME = /(\.sticker|\.mask|^contact-sheet)\.png$/;
 
 export function photosIn(folder: string): string[] {
   if (!existsSync(folder) || !statSync(folder).isDirectory())
     throw new Error(`${folder} is not a folder.`);
-  const names = readdirSync(folder).filter((name) => PHOTO_NAME.test(name));
+  const names = readdirSync(folder).filter(
+    (name) => PHOTO_NAME.test(name) && !OUTPUT_NAME.test(name),
+  );
   if (names.length === 0) throw new Error(`There are no photos in ${folder}.`);
   return names.sort().map((name) => path.join(folder, name));
 }
