@@ -4,7 +4,7 @@ import { boundsOf, longSide, padded, wholeOf, withLongSide } from '../shapes/box
 import { areaOf, toOutline, withoutRings } from '../shapes/rings';
 import { trace, type Raster } from '../shapes/trace';
 import type { Painter } from './painter';
-import { rgbaOf, sizeOf, toCleanPng, traceDrawing } from './pixels';
+import { rgbaOf, sizeOf, traceDrawing } from './pixels';
 import { ClipOp } from './skia-api';
 
 export const STICKER_SIDE = 1024;
@@ -54,7 +54,7 @@ export function drawSticker(
   const coarse = withLongSide(size, 128);
   const paper = rgbaOf(painter.render({ ...coarse, frame }, drawPaper));
   const outline = toOutline(trace(paper, { ...coarse, frame: wholeOf(size) }));
-  return { ...size, frame, outline, png: toCleanPng(painter, sticker) };
+  return { ...size, frame, outline, png: sticker.encodeToBytes() };
 }
 
 function grow(painter: Painter, rings: Ring[], margin: number): Ring[] {
