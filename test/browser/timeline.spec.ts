@@ -1,3 +1,4 @@
+import { daysOfMonth } from '@stickleaf/types';
 import { openJuly } from '../seeding/july-journal';
 import { centreOf, offset } from './support/fingers';
 import { expect, test } from './support/test';
@@ -87,10 +88,70 @@ test('a date scrolls to its row past a page of 500 items, and another month star
   await expect(row(page, '2027-07-07')).toBeInViewport({ ratio: 1 });
   await diary.press('Next month');
   await expect(page.getByText('August is still to come')).toBeVisible();
-  await diary.press('Today');
+  await expectUnfolded(page);
+});
+
+test('a date that comes through a tab or Today is in sight, and the list keeps its place', async ({
+  page,
+  diary,
+}) => {
+  const everyDay = daysOfMonth('2027-07-01')
+    .slice(0, 17)
+    .map((day) => [day, [{ text: day }]]);
+  await openJuly(diary, '/day/2027-07-17', Object.fromEntries(everyDay));
+  const topOf = async (day) => (await row(page, day).boundingBox()).y;
+  await diary.openView('Timeline');
+  await expect(date(page, /17 July.*open/)).toBeVisible();
+  await expect(row(page, '2027-07-01')).toBeInViewport();
   await expectUnfolded(page);
 
-  await date(page, 'Saturday 17 July 2027, today, 1 item').tap();
+  await diary.press('Previous month');
+  await expect(row(page, '2027-06-28')).toBeInViewport();
+  await expectUnfolded(page);
+  await diary.press('Today');
   await expectFoldedTo(page, [12, 13, 14, 15, 16, 17, 18]);
   await expect(row(page, '2027-07-17')).toBeInViewport({ ratio: 1 });
+
+  await diary.openView('Week');
+  await diary.press('Previous week');
+  await diary.openView('Timeline');
+  await expectFoldedTo(page, [5, 6, 7, 8, 9, 10, 11]);
+  await expect(row(page, '2027-07-10')).toBeInViewport({ ratio: 1 });
+
+  const place = await topOf('2027-07-13');
+  await row(page, '2027-07-13').tap();
+  await diary.openView('Timeline');
+  await expect(page).toHaveURL('/timeline/2027-07-13');
+  await row(page, '2027-07-13').hover();
+  await page.mouse.wheel(0, 230);
+  await expect.poll(() => topOf('2027-07-13')).toBeCloseTo(place - 230, -1);
+
+  for (const screen of ['Settings', 'Search']) {
+    await diary.press(screen);
+    await expect(calendar(page)).toBeHidden();
+    await diary.press('Back');
+    await expect.poll(() => topOf('2027-07-13')).toBeCloseTo(place - 230, -1);
+    await expectFoldedTo(page, [12, 13, 14, 15, 16, 17, 18]);
+  }
+});
+
+test('the calendar stays half folded only while a finger holds the list', async ({
+  page,
+  diary,
+  fingers,
+}) => {
+  await openJuly(diary, '/timeline/2027-07-17');
+  await row(page, '2027-07-03').waitFor();
+  async function dragAndHold(down) {
+    await fingers.down(ON_THE_LIST);
+    await fingers.moveTo([offset(ON_THE_LIST, 0, down)]);
+    await page.waitForTimeout(400);
+    await calendarHeight(page).toBeGreaterThan(100);
+    await calendarHeight(page).toBeLessThan(240);
+    await fingers.up();
+  }
+  await dragAndHold(-80);
+  await expectFoldedTo(page, [1, 2, 3, 4]);
+  await dragAndHold(80);
+  await expectUnfolded(page);
 });

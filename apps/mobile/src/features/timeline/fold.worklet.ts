@@ -14,3 +14,9 @@ export function restingOffset(scrolled: number, velocity: number, foldDistance: 
   if (carried < foldDistance / 2) return 0;
   return scrolled > foldDistance ? Math.max(carried, foldDistance) : foldDistance;
 }
+
+/** Where a list that has stopped goes on to: out of a half fold, the way that it was going. */
+export function finishedFold(scrolled: number, folding: boolean, foldDistance: number): number {
+  if (scrolled < 1 || scrolled > foldDistance - 1) return scrolled;
+  return folding ? foldDistance : 0;
+}

@@ -8,6 +8,7 @@ import Animated, {
   useAnimatedStyle,
   useDerivedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { CalendarDay } from '../../shared/calendar/calendar-day';
@@ -25,12 +26,20 @@ const FOLDED_FROM = 0.99;
 
 interface Props {
   weeks: readonly Week<CalendarDay>[];
+  openDay: DayKey;
   position: ListPosition;
+  isDragging: SharedValue<boolean>;
   onPick(day: DayKey): void;
 }
 
 /** The month, which folds to the week of the list's top row as the list scrolls. */
-export function FoldingCalendar({ weeks, position, onPick }: Props): ReactNode {
+export function FoldingCalendar({
+  weeks,
+  openDay,
+  position,
+  isDragging,
+  onPick,
+}: Props): ReactNode {
   const { scrolled, topDay } = position;
   const openHeight = calendarCardHeight(weeks.length);
   const foldDistance = openHeight - calendarCardHeight(1);
@@ -57,7 +66,7 @@ export function FoldingCalendar({ weeks, position, onPick }: Props): ReactNode {
     },
   );
 
-  const { gesture, onWheel, isDragging } = useCalendarDrag(position, foldDistance);
+  const { gesture, onWheel } = useCalendarDrag(position, foldDistance, isDragging);
   const pickUnlessDragging = useCallback(
     (day: DayKey) => {
       if (!isDragging.get()) onPick(day);
@@ -74,6 +83,7 @@ export function FoldingCalendar({ weeks, position, onPick }: Props): ReactNode {
       >
         <MonthCalendar
           weeks={weeks}
+          openDay={openDay}
           onPick={pickUnlessDragging}
           slide={slide}
           foldedTo={folded ? topWeek : undefined}

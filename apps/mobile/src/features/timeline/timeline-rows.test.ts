@@ -1,4 +1,4 @@
-import { addedOnLabel, MOST_ITEMS_IN_ROW, timelineRows } from './timeline-rows';
+import { addedOnLabel, MOST_ITEMS_IN_ROW, rowsNearest, timelineRows } from './timeline-rows';
 
 const item = (id, createdAt = '2027-07-04T09:14:00.000-04:00') => ({
   id,
@@ -14,6 +14,20 @@ test('only days with content get a row', () => {
     { day: '2027-07-05', page: [item('b')] },
   ]);
   expect(rows.map((row) => row.date.day)).toEqual(['2027-07-03', '2027-07-05']);
+});
+
+test.each([
+  ['2027-07-01', 0, 1],
+  ['2027-07-09', 1, 2],
+  ['2027-07-10', 1, 2],
+  ['2027-07-31', 3, 1],
+])('the rows nearest to %s start at %i, and are %i', (day, first, count) => {
+  const rows = timelineRows([
+    { day: '2027-07-03', page: [item('a')] },
+    { day: '2027-07-10', page: Array(MOST_ITEMS_IN_ROW + 1).fill(item('b')) },
+    { day: '2027-07-20', page: [item('c')] },
+  ]);
+  expect(rowsNearest(rows, day)).toEqual({ first, count });
 });
 
 test('no row shows until the whole month is read', () => {

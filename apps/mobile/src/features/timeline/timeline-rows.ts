@@ -1,4 +1,4 @@
-import { dayOfTimestamp, formatDay, type Placement } from '@stickleaf/types';
+import { dayOfTimestamp, formatDay, type DayKey, type Placement } from '@stickleaf/types';
 import type { CalendarDay } from '../../shared/calendar/calendar-day';
 
 /** A page can hold 500 items. A fuller day than this is cut up, so that the list can recycle it. */
@@ -29,6 +29,17 @@ function rowsOfDay(date: CalendarDay): TimelineRow[] {
 /** The days with content, each with its items in time order. None until the whole month is read. */
 export function timelineRows(month: readonly CalendarDay[]): TimelineRow[] {
   return month.every(({ page }) => page) ? month.flatMap(rowsOfDay) : [];
+}
+
+/** The run of rows that shows a day, or else the nearest day of its month that has any. */
+export function rowsNearest(
+  rows: readonly TimelineRow[],
+  day: DayKey,
+): { first: number; count: number } {
+  const dateOf = (key: DayKey): number => Number(formatDay(key, 'D'));
+  const gaps = rows.map(({ date }) => Math.abs(dateOf(date.day) - dateOf(day)));
+  const first = gaps.indexOf(Math.min(...gaps));
+  return { first, count: rows.filter(({ date }) => date === rows[first]?.date).length };
 }
 
 /** "Added 9 Jul" for an item that came to its page on another day. */

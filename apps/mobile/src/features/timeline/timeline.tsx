@@ -1,8 +1,9 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { colors, radius } from '@stickleaf/tokens';
-import type { DayKey, Size } from '@stickleaf/types';
-import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { monthOf, type DayKey, type Size } from '@stickleaf/types';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { areAllBlank } from '../../shared/calendar/calendar-day';
 import { intoWeeks } from '../../shared/calendar/month-grid';
 import { useCalendarDays } from '../../shared/calendar/use-calendar-days';
@@ -13,6 +14,8 @@ import { EmptyMonth } from './empty-month';
 import { FoldingCalendar } from './folding-calendar';
 import { calendarCardHeight, CARD_GAP, FOLDED_EDGE, gutterFor } from './timeline-layout';
 import { timelineRows, type TimelineRow } from './timeline-rows';
+import { useDateArrival } from './use-date-arrival';
+import { useFinishedFold } from './use-finished-fold';
 import { useListPosition } from './use-list-position';
 
 interface Props {
@@ -21,29 +24,44 @@ interface Props {
   onOpenDay(day: DayKey): void;
 }
 
+interface SizedProps extends Props {
+  size: Size;
+  /** A covered screen can have no size. The list would measure its rows as 0, so it is rebuilt. */
+  hidden: boolean;
+}
+
 /** The month round a day: its calendar, over a list of the days with content. */
 export function Timeline(props: Props): ReactNode {
   const [size, measure] = useMeasuredSize();
+  const [hidden, setHidden] = useState(false);
+  function onLayout(event: LayoutChangeEvent): void {
+    setHidden(event.nativeEvent.layout.height === 0);
+    measure(event);
+  }
   return (
-    <View onLayout={measure} style={styles.fill}>
-      {size && <SizedTimeline {...props} size={size} />}
+    <View onLayout={onLayout} style={styles.fill}>
+      {size && <SizedTimeline {...props} size={size} hidden={hidden} />}
     </View>
   );
 }
 
-function SizedTimeline({ day, size, onDayChange, onOpenDay }: Props & { size: Size }): ReactNode {
+function SizedTimeline({ day, size, hidden, onDayChange, onOpenDay }: SizedProps): ReactNode {
   const { aboveTabs } = useScreenEdges();
   const month = useCalendarDays('month', day);
   const weeks = useMemo(() => intoWeeks(month), [month]);
   const rows = useMemo(() => timelineRows(month), [month]);
-  const position = useListPosition(rows);
-  const { list, scrolled, scrollToRow } = position;
   const gutter = gutterFor(size.width);
   const openEdge = calendarCardHeight(weeks.length) + CARD_GAP;
 
   // Another month, or a new first row, starts a new list at its top.
-  const listKey = (rows[0]?.date ?? month[0])?.day;
-  useEffect(() => scrolled.set(0), [scrolled, listKey]);
+  const listKey = rows[0]?.date.day ?? monthOf(day);
+  const position = useListPosition(rows, listKey, hidden);
+  const { list, loaded, onLoad, scrollToRow, bringIntoSight } = position;
+  useDateArrival(day, loaded && rows.length > 0, () =>
+    bringIntoSight(day, size.height - aboveTabs),
+  );
+  const isCalendarDragged = useSharedValue(false);
+  const finishingFold = useFinishedFold(position, openEdge - FOLDED_EDGE, isCalendarDragged);
 
   const pickDate = useCallback(
     (picked: DayKey) => {
@@ -71,12 +89,20 @@ function SizedTimeline({ day, size, onDayChange, onOpenDay }: Props & { size: Si
   return (
     <>
       <View style={[styles.overList, { left: gutter, right: gutter }]}>
-        <FoldingCalendar weeks={weeks} position={position} onPick={pickDate} />
+        <FoldingCalendar
+          weeks={weeks}
+          openDay={day}
+          position={position}
+          isDragging={isCalendarDragged}
+          onPick={pickDate}
+        />
       </View>
       <FlashList
-        key={listKey}
+        key={hidden ? 'hidden' : listKey}
         ref={list}
-        data={rows}
+        data={hidden ? null : rows}
+        onLoad={onLoad}
+        {...finishingFold}
         renderItem={renderRow}
         keyExtractor={keyOfRow}
         showsVerticalScrollIndicator={false}

@@ -14,17 +14,16 @@ const DRAG_STARTS_AFTER = 8;
 interface CalendarDrag {
   gesture: PanGesture;
   onWheel(event: { deltaY: number }): void;
-  isDragging: SharedValue<boolean>;
 }
 
 /** The calendar lies over the list, so it passes its drags and wheel turns on to it. */
 export function useCalendarDrag(
   { list, scrolled }: ListPosition,
   foldDistance: number,
+  isDragging: SharedValue<boolean>,
 ): CalendarDrag {
   const animated = !useReducedMotion();
   const startedAt = useSharedValue(0);
-  const isDragging = useSharedValue(false);
 
   const gesture = useMemo(
     () =>
@@ -49,5 +48,5 @@ export function useCalendarDrag(
   const onWheel: CalendarDrag['onWheel'] = ({ deltaY }) =>
     list.current?.scrollToOffset({ offset: scrolled.get() + deltaY, animated: false });
 
-  return { gesture, onWheel, isDragging };
+  return { gesture, onWheel };
 }
