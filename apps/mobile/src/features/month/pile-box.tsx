@@ -1,4 +1,3 @@
-import { space } from '@stickleaf/tokens';
 import type { DayKey } from '@stickleaf/types';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +5,7 @@ import { useMeasuredSize } from '../../shared/layout/use-measured-size';
 import { useScreenEdges } from '../../shared/layout/use-screen-edges';
 import type { PileItem } from './month-stickers';
 import { Pile } from './pile';
-import { planPile, type PilePlan } from './plan-pile';
+import { planPile, SIDE_MARGIN, type PilePlan } from './plan-pile';
 
 /** Stickers fall past the heading on their way in. It is no taller than this. */
 const HEADING_ROOM = 130;
@@ -40,5 +39,5 @@ export function PileBox({ items, visible, onOpenDay }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   // Room for the corners that stick out of a capsule.
-  box: { flex: 1, marginHorizontal: space.xs },
+  box: { flex: 1, marginHorizontal: SIDE_MARGIN },
 });

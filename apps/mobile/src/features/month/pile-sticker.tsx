@@ -30,7 +30,7 @@ export const PileSticker = memo(function PileSticker(props: Props): ReactNode {
   });
 
   const width = Math.max(touchTarget, 2 * (start.half + start.radius));
-  const height = Math.max(touchTarget, 2 * start.radius);
+  const height = Math.max(touchTarget, 2 * (start.flank + start.radius));
   const overCapsule = [
     { rotate: `${(-capsule.angle).toFixed(4)}rad` },
     { translateX: (sticker.width / 2 - capsule.x) * scale },

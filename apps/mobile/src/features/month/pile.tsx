@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function Pile({ plan, visible, onOpenDay }: Props): ReactNode {
-  const { poses, phase } = usePileMotion(plan, visible);
+  const poses = usePileMotion(plan, visible);
   const box = useRef<View>(null);
   const [pressed, setPressed] = useState<PilePiece | null>(null);
 
@@ -28,11 +28,7 @@ export function Pile({ plan, visible, onOpenDay }: Props): ReactNode {
   );
 
   return (
-    <View
-      ref={box}
-      collapsable={false}
-      style={[StyleSheet.absoluteFill, phase === 'pouring' && styles.pouring]}
-    >
+    <View ref={box} collapsable={false} style={StyleSheet.absoluteFill}>
       {plan.pieces.map((piece, index) => (
         <PileSticker
           key={piece.id}
@@ -48,8 +44,3 @@ export function Pile({ plan, visible, onOpenDay }: Props): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // Stickers fall past the arrows, and must not take a tap that was meant for those.
-  pouring: { pointerEvents: 'none' },
-});

@@ -1,6 +1,9 @@
-import { oval, PHONE_BOX, randomPile, settled } from '../../../../../test/pile/random-pile';
+import { oval, PHONE_BOX, photo, randomPile, settled } from '../../../../../test/pile/random-pile';
+import { turnAndScale } from '../../shared/stickers/plane.worklet';
 import { fitCapsule } from './fit-capsule';
-import { planPile } from './plan-pile';
+import { createWorld } from './physics/create-world.worklet';
+import { scatter, tilt } from './physics/forces.worklet';
+import { planPile, SIDE_MARGIN } from './plan-pile';
 
 test('the capsule fitted to a capsule is that capsule', () => {
   const capsule = { x: 500, y: 400, angle: -0.7, half: 300, radius: 80 };
@@ -15,6 +18,49 @@ test('the capsule fitted to a capsule is that capsule', () => {
   const fitted = fitCapsule([ring.flat()]);
   expect(fitted.angle).toBeCloseTo(capsule.angle, 1);
   for (const key of ['x', 'y', 'half', 'radius']) expect(fitted[key]).toBeCloseTo(capsule[key], -1);
+});
+
+test('a book that lies askew in its picture gets flat sides, and an oval gets none', () => {
+  const corners = [
+    [-300, -200],
+    [300, -200],
+    [300, 200],
+    [-300, 200],
+  ];
+  const ring = corners.flatMap(([x, y]) => Object.values(turnAndScale({ x, y }, 0.4, 1)));
+  const { angle, half, flank, radius } = fitCapsule([ring]);
+  expect(angle).toBeCloseTo(0.4, 1);
+  expect((half + radius) / 300).toBeCloseTo(1, 1);
+  expect((flank + radius) / 200).toBeCloseTo(1, 1);
+  expect(radius).toBeLessThan(flank);
+  for (const girth of [130, 600, 1000])
+    expect(fitCapsule(oval(1000, girth).sticker.outline).flank).toBe(0);
+});
+
+test('no outline reaches off the screen, on either side', () => {
+  const wedge = { sticker: { width: 900, height: 800, outline: [[0, 800, 450, 0, 900, 800]] } };
+  const { pieces } = planPile([photo(800, 800), photo(750, 1000), wedge, wedge], PHONE_BOX, 0, 1);
+  const world = settled(
+    createWorld(
+      PHONE_BOX,
+      pieces.map(({ start }) => start),
+      1,
+    ),
+  );
+  for (let turn = 0; turn < 20; turn++) {
+    tilt(world, { x: turn % 2 ? 1 : -1, y: 0 });
+    scatter(world);
+    const xs = settled(world).bodies.flatMap((body, index) => {
+      const { sticker, capsule, scale } = pieces[index];
+      const [ring] = sticker.outline;
+      return Array.from({ length: ring.length / 2 }, (_, at) => {
+        const arm = { x: ring[2 * at] - capsule.x, y: ring[2 * at + 1] - capsule.y };
+        return body.x + turnAndScale(arm, body.angle - capsule.angle, scale).x;
+      });
+    });
+    expect(Math.min(...xs)).toBeGreaterThan(-SIDE_MARGIN);
+    expect(Math.max(...xs)).toBeLessThan(PHONE_BOX.width + SIDE_MARGIN);
+  }
 });
 
 test('one capsule spans every island of an outline', () => {

@@ -2,6 +2,7 @@ import type { Point, Size } from '@stickleaf/types';
 import { fitCapsule } from './fit-capsule';
 import type { PileItem } from './month-stickers';
 import { nextRandom, randomWithin } from './physics/random.worklet';
+import { WALL_GIVE } from './physics/tuning.worklet';
 import type { Capsule } from './physics/world';
 
 /** The share of the box that a pile covers, unless that would make its stickers too large. */
@@ -11,6 +12,8 @@ const MAX_DIAMETER = 0.33;
 const MAX_LENGTH = 0.5;
 /** A pen of the same area as a cup would dwarf it, so it stops at this many cups long. */
 const MAX_STRETCH = 1.8;
+/** Between the box and each side of the screen. */
+export const SIDE_MARGIN = 4;
 const MAX_START_TURN = 0.5;
 const TRIES_FOR_A_GAP = 6;
 
@@ -60,22 +63,25 @@ export function planPile(
 
   const pieces = items.map((item) => {
     const capsule = fitCapsule(item.sticker.outline);
-    const { angle, half, radius } = capsule;
-    const ownDiameter = 2 * Math.sqrt(radius ** 2 + (4 * half * radius) / Math.PI);
-    const scale = Math.min(diameter / ownDiameter, maxLength / (2 * (half + radius)));
-    const reach = (half + radius) * scale;
+    const { angle, half, flank, radius } = capsule;
+    const area = Math.PI * radius ** 2 + 4 * (half * flank + (half + flank) * radius);
+    const ownReach = Math.hypot(half, flank) + radius;
+    const scale = Math.min(diameter / Math.sqrt(area / Math.PI), maxLength / ownReach) / 2;
+    const reach = ownReach * scale;
     const spot = Array.from({ length: TRIES_FOR_A_GAP }, () =>
       stackedAt(reach + nextRandom(random) * (box.width - 2 * reach), reach, -drop, waiting),
     ).reduce((lowest, other) => (other.y > lowest.y ? other : lowest));
     waiting.push(spot);
     // Most fall upright, as in their picture. A long one falls on its side.
-    const level = half > 2 * radius ? 0 : angle;
+    const level = half + radius > 3 * (flank + radius) ? 0 : angle;
     const start = {
       x: spot.x,
       y: spot.y,
       angle: level + randomWithin(random, MAX_START_TURN),
       half: half * scale,
+      flank: flank * scale,
       radius: radius * scale,
+      fringe: Math.max(0, capsule.fringe * scale + WALL_GIVE - SIDE_MARGIN),
     };
     return { ...item, capsule, scale, start };
   });

@@ -10,35 +10,35 @@ import {
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { playHaptic } from '../../shared/feedback/haptics';
 import { useServices } from '../../shared/services';
-import { createMotionReader } from './motion-reader';
+import { readMotion } from './motion-reader';
 import { createWorld } from './physics/create-world.worklet';
 import { scatter, tilt } from './physics/forces.worklet';
-import { isAsleep, phaseOf } from './physics/rest.worklet';
+import { isAsleep } from './physics/rest.worklet';
 import { advance, posesOf } from './physics/step.worklet';
-import type { BodyPose, Phase, World } from './physics/world';
+import type { BodyPose, World } from './physics/world';
 import type { PilePlan } from './plan-pile';
 
 /** Runs one plan's physics on the UI thread, and the sensor, while the pile is `visible`. */
 export function usePileMotion(
   { box, pieces, seed }: PilePlan,
   visible: boolean,
-): { poses: SharedValue<BodyPose[]>; phase: Phase } {
+): SharedValue<BodyPose[]> {
   const { motion } = useServices();
   const reduceMotion = useReducedMotion();
   const starts = useMemo(() => pieces.map(({ start }) => start), [pieces]);
   const poses = useSharedValue<BodyPose[]>(starts);
   // Made and read only on the UI thread. One sent from here would arrive as a frozen copy.
   const keptWorld = useSharedValue<World | null>(null);
-  const [phase, setPhase] = useState<Phase>('pouring');
+  const [asleep, setAsleep] = useState(false);
 
   const changeWorld = useCallback(
     (change: (world: World) => void) => {
       'worklet';
       const world = keptWorld.get() ?? createWorld(box, starts, seed);
-      const phaseBefore = phaseOf(world);
+      const wasAsleep = isAsleep(world);
       change(world);
       keptWorld.set(world);
-      if (phaseOf(world) !== phaseBefore) scheduleOnRN(setPhase, phaseOf(world));
+      if (isAsleep(world) !== wasAsleep) scheduleOnRN(setAsleep, isAsleep(world));
     },
     [box, keptWorld, seed, starts],
   );
@@ -56,7 +56,7 @@ export function usePileMotion(
   );
 
   const loop = useFrameCallback(onFrame, false);
-  useEffect(() => loop.setActive(visible && phase !== 'asleep'), [loop, phase, visible]);
+  useEffect(() => loop.setActive(visible && !asleep), [loop, asleep, visible]);
 
   useEffect(() => {
     if (!visible || reduceMotion) return;
@@ -64,16 +64,14 @@ export function usePileMotion(
       'worklet';
       changeWorld((world) => tilt(world, down));
     };
-    return motion.subscribe(
-      createMotionReader({
-        onTilt: (down) => scheduleOnUI(tiltWorld, down),
-        onShake() {
-          playHaptic('firm');
-          scheduleOnUI(changeWorld, scatter);
-        },
-      }),
-    );
+    return readMotion(motion, {
+      onTilt: (down) => scheduleOnUI(tiltWorld, down),
+      onShake() {
+        playHaptic('firm');
+        scheduleOnUI(changeWorld, scatter);
+      },
+    });
   }, [changeWorld, motion, reduceMotion, visible]);
 
-  return { poses, phase };
+  return poses;
 }

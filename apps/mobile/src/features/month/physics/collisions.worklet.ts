@@ -1,16 +1,20 @@
 'worklet';
 
-import { openContact, placeContact } from './contact.worklet';
+import type { Point } from '@stickleaf/types';
+import { addContact } from './contact.worklet';
 import { STEP, TUCK } from './tuning.worklet';
 import type { Body, World } from './world';
 
 /** Bodies this close count as touching even when neither moves. */
 const NEAR = 1;
-/** A tilt tucks stickers in further, so that even a row from wall to wall has room to slide. */
-const SIDEWAYS_TUCK = 0.28;
+/** A row from wall to wall would jam, so a tilt tucks it in further to give it room to slide. */
+const ROW_TUCK = 0.28;
+/** A larger pile has loose stickers on top to slide, and would only be squashed. */
+const MOST_THAT_JAM = 8;
 
-/** A body has a contact slot for each of its two ends: against each wall, then each other body. */
-const WALL_SLOTS = 8;
+/** A body has a contact slot for each corner: against each wall, then each other body. */
+const CORNERS = 4;
+const WALLS = 4;
 
 /** The wall lies where `normal · point` equals `offset`, and its normal points into the box. */
 function touchWall(
@@ -21,67 +25,76 @@ function touchWall(
   normalY: number,
   offset: number,
 ): void {
-  for (let end = 0; end < 2; end++) {
-    const along = end === 0 ? body.half : -body.half;
-    const x = body.x + body.axisX * along - normalX * body.radius;
-    const y = body.y + body.axisY * along - normalY * body.radius;
-    const contact = openContact(world, world.walls, body, 2 * wall + end);
-    placeContact(contact, x, y, normalX, normalY, x * normalX + y * normalY - offset);
+  const { corners, radius } = body;
+  for (let corner = 0; corner < corners.length; corner++) {
+    const centre = corners[corner] as Point;
+    const x = centre.x - normalX * radius;
+    const y = centre.y - normalY * radius;
+    const gap = x * normalX + y * normalY - offset;
+    addContact(world, world.walls, body, CORNERS * wall + corner, x, y, normalX, normalY, gap);
   }
 }
 
-/** Each round end of `b` against the spine of `a`. They touch when `apart` from each other. */
-function touchEnds(world: World, a: Body, b: Body, apart: number, range: number): void {
-  const { axisX, axisY, half } = a;
-  for (let end = 0; end < 2; end++) {
-    const offset = end === 0 ? b.half : -b.half;
-    const endX = b.x + b.axisX * offset;
-    const endY = b.y + b.axisY * offset;
-    let dx = endX - a.x;
-    let dy = endY - a.y;
+/** Each round corner of `b` against the spine of `a`. They touch when `apart` from each other. */
+function touchCorners(world: World, a: Body, b: Body, apart: number, range: number): void {
+  const { x: centreX, y: centreY, axisX, axisY, half, flank } = a;
+  const { corners } = b;
+  for (let corner = 0; corner < corners.length; corner++) {
+    const { x, y } = corners[corner] as Point;
+    const dx = x - centreX;
+    const dy = y - centreY;
     let along = dx * axisX + dy * axisY;
-    if (along > half || along < -half) {
-      // End meets end, which the call for the other body finds too.
-      if (a.id > b.id) continue;
-      along = along > 0 ? half : -half;
-    }
-    dx -= axisX * along;
-    dy -= axisY * along;
-    const squared = dx * dx + dy * dy;
+    along = along > half ? along - half : along < -half ? along + half : 0;
+    // Past a round end, the call for the other body finds the same contact.
+    if (a.id > b.id && along !== 0 && flank === 0) continue;
+    let across = dy * axisX - dx * axisY;
+    if (flank > 0) across = across > flank ? across - flank : across < -flank ? across + flank : 0;
+    const squared = along * along + across * across;
     if (squared > range * range || squared === 0) continue;
 
+    const { radius } = b;
     const distance = Math.sqrt(squared);
-    dx /= distance;
-    dy /= distance;
-    const contact = openContact(world, a, b, WALL_SLOTS + 2 * a.id + end);
-    placeContact(contact, endX - dx * b.radius, endY - dy * b.radius, dx, dy, distance - apart);
+    const normalX = (along * axisX - across * axisY) / distance;
+    const normalY = (along * axisY + across * axisX) / distance;
+    const atX = x - normalX * radius;
+    const atY = y - normalY * radius;
+    const slot = CORNERS * (WALLS + a.id) + corner;
+    addContact(world, a, b, slot, atX, atY, normalX, normalY, distance - apart);
   }
+}
+
+/** Whether all of `b`'s spine lies off one side, or one end, of `a`'s. */
+function liesClearOf({ x, y, axisX, axisY, half, flank }: Body, b: Body): boolean {
+  const { abs } = Math;
+  const dx = b.x - x;
+  const dy = b.y - y;
+  const level = abs(axisX * b.axisX + axisY * b.axisY);
+  const skew = abs(axisX * b.axisY - axisY * b.axisX);
+  return (
+    abs(axisX * dy - axisY * dx) > flank + b.half * skew + b.flank * level ||
+    abs(axisX * dx + axisY * dy) > half + b.half * level + b.flank * skew
+  );
 }
 
 function touchBodies(world: World, a: Body, b: Body, tuck: number): void {
-  const { abs, sqrt } = Math;
+  const { sqrt } = Math;
   const dx = b.x - a.x;
   const dy = b.y - a.y;
   const dvx = b.vx - a.vx;
   const dvy = b.vy - a.vy;
-  const closing = sqrt(dvx * dvx + dvy * dvy) + abs(a.spin) * a.half + abs(b.spin) * b.half;
-  const apart = a.radius + b.radius - tuck * (a.radius < b.radius ? a.radius : b.radius);
-  const range = apart + NEAR + closing * STEP;
+  const apart = a.radius + b.radius - tuck * (a.rim < b.rim ? a.rim : b.rim);
+  const range = apart + NEAR + (sqrt(dvx * dvx + dvy * dvy) + a.swing + b.swing) * STEP;
+  const leastApart = sqrt(dx * dx + dy * dy) - a.span - b.span;
+  if (leastApart > range) return;
 
-  // How far each spine stays from the line through the other.
-  const skew = abs(a.axisX * b.axisY - a.axisY * b.axisX);
-  const clearOfA = abs(a.axisX * dy - a.axisY * dx) - b.half * skew;
-  const clearOfB = abs(b.axisX * dy - b.axisY * dx) - a.half * skew;
-  if (clearOfA > range || clearOfB > range) return;
-
-  if (clearOfA > 0 || clearOfB > 0) {
-    touchEnds(world, a, b, apart, range);
-    touchEnds(world, b, a, apart, range);
+  if (leastApart > 0 || liesClearOf(a, b) || liesClearOf(b, a)) {
+    touchCorners(world, a, b, apart, range);
+    touchCorners(world, b, a, apart, range);
   } else {
     // The spines have crossed. Their ends would hook together, so part the centres instead.
     const heading = Math.atan2(dy, dx);
-    const contact = openContact(world, a, b, WALL_SLOTS + 2 * a.id);
-    placeContact(contact, b.x, b.y, Math.cos(heading), Math.sin(heading), -apart);
+    const slot = CORNERS * (WALLS + a.id);
+    addContact(world, a, b, slot, b.x, b.y, Math.cos(heading), Math.sin(heading), -apart);
   }
 }
 
@@ -105,23 +118,24 @@ export function findContacts(world: World): void {
   const { byHeight, width, height, lid } = world;
   world.contacts = [];
   for (const body of byHeight) {
-    const padding = body.radius + NEAR + abs(body.spin) * body.half * STEP;
-    const reachX = padding + abs(body.axisX) * body.half + abs(body.vx) * STEP;
-    const reachY = padding + abs(body.axisY) * body.half + abs(body.vy) * STEP;
-    body.left = body.x - reachX;
-    body.right = body.x + reachX;
-    body.top = body.y - reachY;
-    body.bottom = body.y + reachY;
-    if (body.left < 0) touchWall(world, body, 0, 1, 0, 0);
-    if (body.right > width) touchWall(world, body, 1, -1, 0, -width);
-    if (body.top < lid) touchWall(world, body, 2, 0, 1, lid);
-    if (body.bottom > height) touchWall(world, body, 3, 0, -1, -height);
+    const { x, y, fringe } = body;
+    const swing = (body.swing = abs(body.spin) * body.span);
+    const reachX = body.reachX + NEAR + (abs(body.vx) + swing) * STEP;
+    const reachY = body.reachY + NEAR + (abs(body.vy) + swing) * STEP;
+    const left = (body.left = x - reachX);
+    const right = (body.right = x + reachX);
+    const top = (body.top = y - reachY);
+    const bottom = (body.bottom = y + reachY);
+    if (left < fringe) touchWall(world, body, 0, 1, 0, fringe);
+    if (right > width - fringe) touchWall(world, body, 1, -1, 0, fringe - width);
+    if (top < lid) touchWall(world, body, 2, 0, 1, lid);
+    if (bottom > height) touchWall(world, body, 3, 0, -1, -height);
   }
 
   if (world.step < world.looseUntil) return;
   sortByTop(byHeight);
-  const tuck = TUCK + SIDEWAYS_TUCK * abs(world.down.x);
   const count = byHeight.length;
+  const tuck = count > MOST_THAT_JAM ? TUCK : TUCK + ROW_TUCK * abs(world.down.x);
   for (let first = 0; first < count; first++) {
     const a = byHeight[first] as Body;
     const { left, right, bottom } = a;

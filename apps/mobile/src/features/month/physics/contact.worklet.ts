@@ -15,9 +15,8 @@ const WALL_FRICTION = 0.3;
 const BOUNCE = 0.28;
 const MIN_BOUNCING_SPEED = 220;
 
-/** Lists the contact in `b`'s slot for this step. */
-export function openContact(world: World, a: Body, b: Body, slot: number): Contact {
-  const contact = (b.contacts[slot] ??= {
+function createContact(world: World, a: Body, b: Body): Contact {
+  return {
     a,
     b,
     friction: a === world.walls ? (WALL_FRICTION * b.radius) / (b.radius + b.half) : FRICTION,
@@ -35,23 +34,23 @@ export function openContact(world: World, a: Body, b: Body, slot: number): Conta
     closingSpeed: 0,
     push: 0,
     rub: 0,
-  });
-  if (contact.step !== world.step - 1) contact.push = contact.rub = 0;
-  contact.step = world.step;
-  world.contacts.push(contact);
-  return contact;
+  };
 }
 
-/** Takes bare numbers, since an object for each would be garbage on every step. */
-export function placeContact(
-  contact: Contact,
+/** Lists the contact in `b`'s slot. Takes bare numbers, since objects would be garbage each step. */
+export function addContact(
+  world: World,
+  a: Body,
+  b: Body,
+  slot: number,
   x: number,
   y: number,
   normalX: number,
   normalY: number,
   gap: number,
 ): void {
-  const { a, b } = contact;
+  const contact = (b.contacts[slot] ??= createContact(world, a, b));
+  world.contacts.push(contact);
   const ax = x - a.x;
   const ay = y - a.y;
   const bx = x - b.x;
@@ -66,22 +65,24 @@ export function placeContact(
   contact.pushMass = 1 / (give + turnA * pushArmA * pushArmA + turnB * pushArmB * pushArmB);
   contact.rubMass = 1 / (give + turnA * rubArmA * rubArmA + turnB * rubArmB * rubArmB);
   // Masses change with depth, so the last impulses are carried over as speeds.
-  contact.push *= contact.give / give;
-  contact.rub *= contact.give / give;
+  let carried = contact.step === world.step - 1 ? contact.give / give : 0;
+  contact.step = world.step;
   contact.give = give;
   contact.normalX = normalX;
   contact.normalY = normalY;
 
-  if (contact.push > 0 && contact.closingSpeed > MIN_BOUNCING_SPEED && gap < SLOP) {
+  if (contact.closingSpeed > MIN_BOUNCING_SPEED && contact.push * carried > 0 && gap < SLOP) {
     // The last step stopped a blow. Its force is no guide to this step's.
     contact.partingSpeed = BOUNCE * contact.closingSpeed;
-    contact.push = contact.rub = 0;
+    carried = 0;
   } else if (gap > 0) {
     contact.partingSpeed = -gap / STEP;
   } else {
     const opening = (-gap - SLOP) * OPENING_RATE;
     contact.partingSpeed = opening < 0 ? 0 : Math.min(opening, MAX_OPENING_SPEED);
   }
+  contact.push *= carried;
+  contact.rub *= carried;
   contact.closingSpeed =
     (a.vx - b.vx) * normalX + (a.vy - b.vy) * normalY + a.spin * pushArmA - b.spin * pushArmB;
 }

@@ -1,20 +1,28 @@
 'worklet';
 
 import type { Size } from '@stickleaf/types';
+import { placeBody } from './place-body.worklet';
 import { randomWithin } from './random.worklet';
 import type { Body, Capsule, World } from './world';
 
 const POUR_SPEED = 420;
 const POUR_SPREAD = 140;
 const POUR_SPIN = 2;
+/** In corner radii. Any deeper, and the spines of two tucked photos would meet. */
+const DEEPEST_RIM = 2.4;
 
-function createBody({ x, y, angle, half, radius }: Capsule, id: number): Body {
+function createBody({ x, y, angle, half, flank, radius, fringe }: Capsule, id: number): Body {
   return {
     id,
     half,
+    flank,
     radius,
+    fringe,
     // That of an ellipse of the same length and width is near enough.
-    spread: ((half + radius) ** 2 + radius ** 2) / 4,
+    spread: ((half + radius) ** 2 + (flank + radius) ** 2) / 4,
+    corners: Array.from({ length: flank > 0 ? 4 : 2 }, () => ({ x, y })),
+    span: Math.hypot(half, flank),
+    rim: Math.min(flank + radius, DEEPEST_RIM * radius),
     inverseMass: 0,
     inverseInertia: 0,
     x,
@@ -25,8 +33,11 @@ function createBody({ x, y, angle, half, radius }: Capsule, id: number): Body {
     vx: 0,
     vy: 0,
     spin: 0,
-    axisX: Math.cos(angle),
-    axisY: Math.sin(angle),
+    axisX: 1,
+    axisY: 0,
+    reachX: 0,
+    reachY: 0,
+    swing: 0,
     left: 0,
     right: 0,
     top: 0,
@@ -44,14 +55,14 @@ export function createWorld(box: Size, starts: readonly Capsule[], seed: number)
     body.vy = POUR_SPEED + randomWithin(random, POUR_SPREAD);
     body.spin = randomWithin(random, POUR_SPIN);
   }
-  return {
+  const world: World = {
     width: box.width,
     height: box.height,
     bodies,
     byHeight: bodies.slice(),
-    walls: createBody({ x: 0, y: 0, angle: 0, half: 0, radius: 0 }, -1),
+    walls: createBody({ x: 0, y: 0, angle: 0, half: 0, flank: 0, radius: 0, fringe: 0 }, -1),
     contacts: [],
-    lid: bodies.reduce((lid, { y, half, radius }) => Math.min(lid, y - half - radius), 0),
+    lid: bodies.reduce((lid, { y, span, radius }) => Math.min(lid, y - span - radius), 0),
     down: { x: 0, y: 1 },
     step: 0,
     owedTime: 0,
@@ -60,4 +71,6 @@ export function createWorld(box: Size, starts: readonly Capsule[], seed: number)
     restTime: 0,
     randomState: random.randomState,
   };
+  for (const body of bodies) placeBody(world, body, body.x, body.y, body.angle);
+  return world;
 }

@@ -2,6 +2,7 @@ import { mostHidden, overhang } from '../../../../../../test/pile/pile-measures'
 import {
   oval,
   PHONE_BOX,
+  photo,
   pileOf,
   randomPile,
   settled,
@@ -13,6 +14,12 @@ import { advance, posesOf, step } from './step.worklet';
 import { STEP } from './tuning.worklet';
 
 const { height } = PHONE_BOX;
+const worldOf = (shapes) =>
+  createWorld(
+    PHONE_BOX,
+    shapes.map((shape) => ({ flank: 0, fringe: 0, ...shape })),
+    1,
+  );
 const meanOf = ({ bodies }, key) =>
   bodies.reduce((sum, body) => sum + body[key], 0) / bodies.length;
 
@@ -22,12 +29,21 @@ test.each([1, 2, 3, 4, 5])('a pen that stands in its picture lies flat (seed %i)
   expect(Math.abs(pen.y + pen.radius - height)).toBeLessThanOrEqual(1);
 });
 
+test.each([
+  [800, 800],
+  [750, 1000],
+  [1000, 560],
+])('a photo of %i × %i comes to rest on a side, never on a corner', (...size) => {
+  const world = pileOf([photo(...size)]);
+  for (let drop = 0; drop < 40; drop++) {
+    const [{ axisX, axisY }] = settled(world).bodies;
+    expect(Math.abs(axisX * axisY)).toBeLessThan(0.02);
+    scatter(world);
+  }
+});
+
 test('on a slight tilt a cup rolls to the wall without slipping', () => {
-  const world = createWorld(
-    PHONE_BOX,
-    [{ half: 0, radius: 50, x: 280, y: height - 50, angle: 0 }],
-    1,
-  );
+  const world = worldOf([{ half: 0, radius: 50, x: 280, y: height - 50, angle: 0 }]);
   tilt(world, { x: -0.17, y: 0.985 });
   const [cup] = settled(world).bodies;
   expect(cup.x).toBeLessThan(60);
@@ -37,7 +53,7 @@ test('on a slight tilt a cup rolls to the wall without slipping', () => {
 test('a sticker that lands off centre on another is turned by it', () => {
   const cup = { half: 0, radius: 50, x: 150, y: height - 50, angle: 0 };
   const pen = { half: 80, radius: 10, x: 200, y: 300, angle: 0 };
-  const world = createWorld(PHONE_BOX, [cup, pen], 1);
+  const world = worldOf([cup, pen]);
   for (const body of world.bodies) body.spin = body.vx = body.vy = 0;
   for (let count = 0; count < 30; count++) step(world);
   expect(world.bodies[1].angle).toBeGreaterThan(0.3);
@@ -51,10 +67,16 @@ test('a row from wall to wall still slides on a tilt', () => {
     y: height - 53,
     angle: 0,
   }));
-  const world = settled(createWorld(PHONE_BOX, row, 1));
+  const world = settled(worldOf(row));
   const before = meanOf(world, 'x');
   tilt(world, { x: -0.8, y: 0.6 });
   expect(meanOf(settled(world), 'x')).toBeLessThan(before - 15);
+});
+
+test.each([1, 2, 3, 4, 5])('a pile of sixty on its side is not squashed (seed %i)', (seed) => {
+  const world = settled(randomPile(60, seed));
+  tilt(world, { x: -1, y: 0 });
+  expect(mostHidden(settled(world))).toBeLessThan(0.45);
 });
 
 test('a shake spreads the pile over the box, and it lands in a new order', () => {
@@ -73,14 +95,10 @@ test('a shake spreads the pile over the box, and it lands in a new order', () =>
 
 test('two crossed pens come apart', () => {
   const pen = { half: 80, radius: 10, x: 190, y: 300 };
-  const world = createWorld(
-    PHONE_BOX,
-    [
-      { ...pen, angle: 0.5 },
-      { ...pen, angle: -0.5 },
-    ],
-    1,
-  );
+  const world = worldOf([
+    { ...pen, angle: 0.5 },
+    { ...pen, angle: -0.5 },
+  ]);
   const [first, second] = settled(world).bodies;
   expect(Math.abs(first.axisX * second.axisY - first.axisY * second.axisX)).toBeLessThan(0.2);
   expect(mostHidden(world)).toBeLessThan(0.2);

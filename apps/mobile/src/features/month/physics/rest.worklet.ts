@@ -1,7 +1,7 @@
 'worklet';
 
 import { GRAVITY, STEP } from './tuning.worklet';
-import type { Phase, World } from './world';
+import type { World } from './world';
 
 /** The pile sleeps once nothing has moved faster than this for that long. */
 const REST_SPEED = 5;
@@ -15,11 +15,6 @@ const LEAST_LOAD = 0.1;
 
 export function isAsleep(world: World): boolean {
   return world.restTime >= REST_TIME;
-}
-
-export function phaseOf(world: World): Phase {
-  if (world.lid < 0) return 'pouring';
-  return isAsleep(world) ? 'asleep' : 'moving';
 }
 
 export function wake(world: World): void {
@@ -45,7 +40,7 @@ export function brake({ bodies, contacts, stillTime }: World): void {
 
 export function timeRest(world: World): void {
   const moving = world.bodies.some(
-    ({ vx, vy, spin, half, radius }) => Math.hypot(vx, vy, spin * (half + radius)) > REST_SPEED,
+    ({ vx, vy, spin, span, radius }) => Math.hypot(vx, vy, spin * (span + radius)) > REST_SPEED,
   );
   world.stillTime += STEP;
   world.restTime = moving || world.lid < 0 ? 0 : world.restTime + STEP;

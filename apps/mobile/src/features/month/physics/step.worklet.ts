@@ -2,10 +2,11 @@
 
 import type { Point } from '@stickleaf/types';
 import { findContacts } from './collisions.worklet';
+import { placeBody } from './place-body.worklet';
 import { brake, isAsleep, timeRest } from './rest.worklet';
 import { solveContacts } from './solver.worklet';
 import { GRAVITY, STEP } from './tuning.worklet';
-import type { Body, BodyPose, World } from './world';
+import type { BodyPose, World } from './world';
 
 /** After a stall, the rest of the lost time is dropped rather than caught up. */
 const MAX_FRAME = 1 / 15;
@@ -17,31 +18,38 @@ const LID_PULL = 0.6 * GRAVITY;
 const LID_SPEED = 1500;
 /** Deeper bodies count as heavier, so that few passes hold up a tall pile without a wobble. */
 const STACKING = 6;
+/** The spin that a photo gains in each step for which it stands on a corner. */
+const TOPPLING = 30 * STEP;
 
-function move(body: Body, { width, height, lid }: World): void {
-  const { before, half, radius } = body;
-  before.x = body.x;
-  before.y = body.y;
-  before.angle = body.angle;
-  body.angle += body.spin * STEP;
-  body.axisX = Math.cos(body.angle);
-  body.axisY = Math.sin(body.angle);
-
-  // Contacts give a little under a heavy blow. The walls must not.
-  const reachX = radius + Math.abs(body.axisX) * half - 1;
-  const reachY = radius + Math.abs(body.axisY) * half - 1;
-  body.x = Math.max(reachX, Math.min(body.x + body.vx * STEP, width - reachX));
-  body.y = Math.max(lid + reachY, Math.min(body.y + body.vy * STEP, height - reachY));
+function move(world: World, seconds: number): void {
+  for (const body of world.bodies) {
+    const { x, y, angle, vx, vy, spin, before } = body;
+    before.x = x;
+    before.y = y;
+    before.angle = angle;
+    placeBody(world, body, x + vx * seconds, y + vy * seconds, angle + spin * seconds);
+  }
 }
 
 function pull({ bodies, height }: World, down: Point): void {
   const [pullX, pullY] = [down.x * GRAVITY * STEP, down.y * GRAVITY * STEP];
+  const [liftX, liftY] = [(-STACKING * down.x) / height, (-STACKING * down.y) / height];
   for (const body of bodies) {
     body.vx = body.vx * DRAG + pullX;
     body.vy = body.vy * DRAG + pullY;
     body.spin *= SPIN_DRAG;
-    body.inverseMass = Math.exp((-STACKING * (body.x * down.x + body.y * down.y)) / height);
+    body.inverseMass = Math.exp(body.x * liftX + body.y * liftY);
     body.inverseInertia = body.inverseMass / body.spread;
+  }
+}
+
+/** Paper never balances. On a photo that lies flat, the nudges at its two corners cancel. */
+function topple({ contacts, walls, down }: World): void {
+  for (const { a, b, push, normalX, normalY, pushArmB } of contacts) {
+    // The walls' contacts are listed first.
+    if (a !== walls) return;
+    const standsOn = push > 0 && normalX * down.x + normalY * down.y < -Math.SQRT1_2;
+    if (standsOn && b.flank > 0) b.spin += Math.sign(pushArmB) * TOPPLING;
   }
 }
 
@@ -55,10 +63,11 @@ export function step(world: World): void {
   lowerLid(world);
   // Until the lid is on, stickers fall into the box however the phone is held.
   pull(world, world.lid < 0 ? { x: 0, y: 1 } : world.down);
+  topple(world);
   findContacts(world);
   solveContacts(world.contacts);
   brake(world);
-  for (const body of world.bodies) move(body, world);
+  move(world, STEP);
   timeRest(world);
 }
 

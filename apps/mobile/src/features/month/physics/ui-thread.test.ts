@@ -20,7 +20,7 @@ function sentToUi(value) {
 
 function play(send) {
   const rules = send({ advance, createWorld, isAsleep, posesOf, scatter, tilt });
-  const world = rules.createWorld(send(PHONE_BOX), send(randomPile(12, 1).bodies), 1);
+  const world = rules.createWorld(send(PHONE_BOX), send(randomPile(12, 1, 3).bodies), 1);
   const changes = [
     () => undefined,
     () => rules.tilt(world, send({ x: -1, y: 0 })),

@@ -10,13 +10,22 @@ export interface BodyPose extends Point {
 /** Every point within `radius` of a spine that runs `half` each way from the centre. */
 export interface Capsule extends BodyPose {
   half: number;
+  /** The spine is widened by this to each side, which gives a photo its corners. Else 0. */
+  flank: number;
   radius: number;
+  /** How far the picture sticks out beyond all that. The side walls keep it on screen. */
+  fringe: number;
 }
 
 export interface Body extends Capsule {
   readonly id: number;
   /** Its moment of inertia for each unit of mass. */
   readonly spread: number;
+  /** Its spine's two ends, or four corners with a flank, and how far they are from its centre. */
+  readonly corners: readonly Point[];
+  readonly span: number;
+  /** The depth of its edge, a share of which can tuck under another's. */
+  readonly rim: number;
   /** The pose one step ago, for frames that fall between two steps. */
   readonly before: BodyPose;
   /** Kept from step to step, by what they touch, so that each starts from its last force. */
@@ -29,6 +38,11 @@ export interface Body extends Capsule {
   /** The cosine and sine of `angle`. */
   axisX: number;
   axisY: number;
+  /** Half its width and its height, as it is turned now. */
+  reachX: number;
+  reachY: number;
+  /** The speed that its spin gives a corner. */
+  swing: number;
   /** The bounds of everywhere it can get to in this step. */
   left: number;
   right: number;
@@ -88,5 +102,3 @@ export interface World extends Size {
   restTime: number;
   randomState: number;
 }
-
-export type Phase = 'pouring' | 'moving' | 'asleep';
