@@ -1,4 +1,5 @@
 import { writeFileSync } from 'node:fs';
+import { colors } from '@stickleaf/tokens';
 import sharp from 'sharp';
 import { photoFixture } from './support/diary';
 import { centreOf, offset } from './support/fingers';
@@ -20,6 +21,20 @@ async function shownPng(page) {
     async ({ src }) => new Uint8Array(await (await fetch(src)).arrayBuffer()),
   );
   return Buffer.from(bytes);
+}
+
+/** Where the canvas's middle row has pixels that pass this test, in points. */
+async function spanOn(canvas, passes) {
+  const shot = sharp(await canvas.screenshot({ scale: 'css' })).removeAlpha();
+  const { data, info } = await shot.raw().toBuffer({ resolveWithObject: true });
+  let [left, right] = [info.width, 0];
+  const row = (info.height >> 1) * info.width;
+  for (let x = 0; x < info.width; x++) {
+    if (passes(data.subarray((row + x) * 3, (row + x + 1) * 3))) {
+      [left, right] = [Math.min(left, x), x + 1];
+    }
+  }
+  return { left, width: right - left };
 }
 
 async function pick(diary, file) {
@@ -72,6 +87,42 @@ test('touch-ups can be undone, are not lost unasked, and are saved once, as show
   expect(saved.map(({ bytes }) => bytes.equals(shown)).sort()).toEqual([false, true]);
 });
 
+test('Touch up opens on the subject, a drag pans, and the wheel zooms out to the whole photo', async ({
+  page,
+  diary,
+  fingers,
+}, testInfo) => {
+  const file = testInfo.outputPath('disc.png');
+  const disc =
+    '<svg width="1000" height="600"><circle cx="600" cy="300" r="100" fill="red"/></svg>';
+  await sharp(Buffer.from(disc)).flatten({ background: '#208060' }).toFile(file);
+  await pick(diary, file);
+  await diary.press('Touch up');
+  const canvas = page.getByTestId('photo-canvas');
+  const paper = Buffer.from(colors.page.slice(1), 'hex');
+  const subject = () => spanOn(canvas, ([red, green]) => red > 200 && green < 60);
+  const photo = () => spanOn(canvas, (pixel) => !pixel.equals(paper));
+  const withinMargins = { left: 28, width: 390 - 2 * 28 };
+  await expect.poll(async () => (await subject()).width).toBeGreaterThan(150);
+  expect(await photo()).toEqual(withinMargins);
+
+  const { left } = await subject();
+  const middle = await centreOf(canvas);
+  await fingers.drag(offset(middle, 120, 0), offset(middle, 60, 0), 2);
+  await expect.poll(async () => (await subject()).left).toBe(left - 60);
+  await fingers.tap({ x: 10, y: middle.y });
+
+  await canvas.hover();
+  await page.mouse.wheel(0, 3000);
+  await expect.poll(async () => (await subject()).width).toBeLessThan(70);
+  expect(await photo()).toEqual(withinMargins);
+  await expect(diary.button('Undo')).toBeDisabled();
+
+  // A tap that wobbles is still a tap.
+  await fingers.drag(offset(middle, -100, 0), offset(middle, -92, 0), 2);
+  await expect(diary.button('Undo')).toBeEnabled();
+});
+
 test('Choose subject is offered after "No subject found", and cuts what is in the box', async ({
   page,
   diary,
@@ -86,6 +137,7 @@ test('Choose subject is offered after "No subject found", and cuts what is in th
   await diary.press('Cancel');
 
   await diary.pickPhoto(COFFEE, 'Retry');
+  await expect(diary.button('Undo')).toBeHidden();
   const cupAndSaucer = await sharp(await shownPng(page)).metadata();
   await diary.press('Choose subject');
   await page.getByTestId('photo-canvas').hover();
@@ -96,6 +148,10 @@ test('Choose subject is offered after "No subject found", and cuts what is in th
   const rim = await sharp(await shownPng(page)).metadata();
   expect(cupAndSaucer.width / cupAndSaucer.height).toBeLessThan(1.2);
   expect(rim.width / rim.height).toBeGreaterThan(1.25);
+
+  await diary.press('Undo');
+  const restored = await sharp(await shownPng(page)).metadata();
+  expect(restored.width / restored.height).toBeLessThan(1.2);
 });
 
 test('a file that can’t be decoded says so, saves nothing, and Retry works', async ({
@@ -107,6 +163,13 @@ test('a file that can’t be decoded says so, saves nothing, and Retry works', a
   await pick(diary, damaged);
   await expect(heading(page, 'This photo can’t be read')).toBeVisible();
   await expect(diary.button('Use whole photo')).toBeHidden();
+
+  // The longest message of all, at 200% on the smallest phone.
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByText(/can’t be read|is damaged|^Retry$/).evaluateAll((texts) => {
+    for (const text of texts) text.style.zoom = 2;
+  });
+  await expect(diary.button('Retry')).toBeInViewport({ ratio: 1 });
 
   await diary.pickPhoto(COFFEE, 'Retry');
   await expect(diary.button('Use whole photo')).toBeEnabled();

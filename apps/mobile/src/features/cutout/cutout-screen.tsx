@@ -1,5 +1,6 @@
 import type { Cut, PickedPhoto, StickerDraft } from '@stickleaf/types';
 import { useState, type ReactNode } from 'react';
+import { announce } from '../../shared/feedback/announce';
 import { playHaptic } from '../../shared/feedback/haptics';
 import { Overlay } from '../../shared/layout/overlay';
 import { Screen } from '../../shared/layout/screen';
@@ -19,9 +20,8 @@ interface Props {
 }
 
 export function CutoutScreen({ photo: picked, onSave, onRetry, onCancel }: Props): ReactNode {
-  const { photo, cut, setback, replaceCut, keepCut } = useCutout(picked.uri);
+  const { photo, cut, setback, repairs, addRepair, undoRepair, keepCut } = useCutout(picked.uri);
   const [step, setStep] = useState<'preview' | 'chooseSubject' | 'touchUp'>('preview');
-  const [touchedUp, setTouchedUp] = useState(false);
   const [saving, startSaving] = useJob('The sticker wasn’t saved');
 
   function save(kind: Cut['kind']): void {
@@ -34,13 +34,20 @@ export function CutoutScreen({ photo: picked, onSave, onRetry, onCancel }: Props
   }
 
   const showPreview = (): void => setStep('preview');
-  const discarding = (action: () => void) => () => void confirmDiscard(touchedUp, action);
+  const hasTouchUps = repairs.some(({ touchedUp }) => touchedUp);
+  const discarding = (action: () => void) => () => void confirmDiscard(hasTouchUps, action);
 
   async function finishRepair(repaired: Cut): Promise<void> {
-    await replaceCut(repaired);
-    setTouchedUp(step === 'touchUp');
+    await addRepair(repaired, step === 'touchUp');
     playHaptic();
     showPreview();
+  }
+
+  function undo(): void {
+    void confirmDiscard(repairs[0]?.touchedUp ?? false, () => {
+      undoRepair();
+      announce('Undone');
+    });
   }
 
   return (
@@ -51,11 +58,13 @@ export function CutoutScreen({ photo: picked, onSave, onRetry, onCancel }: Props
             photo={photo}
             cut={cut}
             setback={setback}
+            repairCount={repairs.length}
             saving={saving}
             onUseSticker={() => save('cutout')}
             onUseWhole={discarding(() => save('wholePhoto'))}
-            onChooseSubject={discarding(() => setStep('chooseSubject'))}
+            onChooseSubject={() => setStep('chooseSubject')}
             onTouchUp={() => setStep('touchUp')}
+            onUndo={undo}
             onRetry={discarding(onRetry)}
             onCancel={discarding(onCancel)}
           />
@@ -66,7 +75,7 @@ export function CutoutScreen({ photo: picked, onSave, onRetry, onCancel }: Props
         {step === 'touchUp' && photo && cut && (
           <TouchUpEditor
             photo={photo}
-            firstMask={cut.mask}
+            firstCut={cut}
             onDone={finishRepair}
             onCancel={showPreview}
           />

@@ -6,13 +6,20 @@ import type { Setback } from './setbacks';
 /** With the address that an image view needs. */
 export type Shown<Picture> = Picture & { uri: string };
 
+/** A cut that the user made. */
+interface Repair extends Shown<Cut> {
+  touchedUp: boolean;
+}
+
 export interface CutoutState {
   photo: Shown<OpenPhoto> | null;
   cut: Shown<Cut> | null;
   /** Why there is no cut. With neither, the work is still under way. */
   setback: Setback | null;
-  /** Shows a cut that the user made. */
-  replaceCut(cut: Cut): Promise<void>;
+  /** Latest first. They lie over the automatic cut, so a late pass can't replace one. */
+  repairs: Repair[];
+  addRepair(cut: Cut, touchedUp: boolean): Promise<void>;
+  undoRepair(): void;
   /** Stops a late pass from changing what is on screen. */
   keepCut(): void;
 }
@@ -27,7 +34,8 @@ async function uriOf(files: FileStore, path: string): Promise<string> {
 export function useCutout(imagePath: string): CutoutState {
   const { cutout, scratchFiles, analytics } = useServices();
   const [photo, setPhoto] = useState<Shown<OpenPhoto> | null>(null);
-  const [cut, setCut] = useState<Shown<Cut> | null>(null);
+  const [automatic, setAutomatic] = useState<Shown<Cut> | null>(null);
+  const [repairs, setRepairs] = useState<Repair[]>([]);
   const [setback, setSetback] = useState<Setback | null>(null);
   const kept = useRef(false);
 
@@ -38,7 +46,7 @@ export function useCutout(imagePath: string): CutoutState {
     async function offer(next: Cut): Promise<void> {
       const uri = await uriOf(scratchFiles, next.pngPath);
       const mayReplace = !kept.current;
-      if (wanted) setCut((last) => (mayReplace || !last ? { ...next, uri } : last));
+      if (wanted) setAutomatic((last) => (mayReplace || !last ? { ...next, uri } : last));
     }
 
     async function work(): Promise<void> {
@@ -65,15 +73,18 @@ export function useCutout(imagePath: string): CutoutState {
     };
   }, [analytics, cutout, imagePath, scratchFiles]);
 
+  const cut = repairs[0] ?? automatic;
   return {
     photo,
     cut,
     // A first pass stands even if the second fails.
     setback: cut ? null : setback,
-    async replaceCut(next) {
-      kept.current = true;
-      setCut({ ...next, uri: await uriOf(scratchFiles, next.pngPath) });
+    repairs,
+    async addRepair(next, touchedUp) {
+      const uri = await uriOf(scratchFiles, next.pngPath);
+      setRepairs((earlier) => [{ ...next, uri, touchedUp }, ...earlier]);
     },
+    undoRepair: () => setRepairs(repairs.slice(1)),
     keepCut() {
       kept.current = true;
     },

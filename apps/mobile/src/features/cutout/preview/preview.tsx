@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../../shared/controls/button';
+import { IconButton } from '../../../shared/controls/icon-button';
 import { SETBACKS } from '../setbacks';
 import { StepFrame } from '../step-frame';
 import { ToolRow, ToolTile } from '../tool-tile';
@@ -7,26 +8,28 @@ import type { CutoutState } from '../use-cutout';
 import { PreviewStage } from './preview-stage';
 
 interface Props extends Pick<CutoutState, 'photo' | 'cut' | 'setback'> {
+  repairCount: number;
   saving: boolean;
   onUseSticker(): void;
   onUseWhole(): void;
   onChooseSubject(): void;
   onTouchUp(): void;
+  onUndo(): void;
   onRetry(): void;
   onCancel(): void;
 }
 
-function wordsFor({ cut, setback }: Props): { title: string; message?: string } {
+function wordsFor({ cut, setback, repairCount }: Props): { title: string; message?: string } {
   if (setback) return SETBACKS[setback];
   if (!cut) return { title: 'Cutting it out…' };
-  return {
-    title: 'Your sticker',
-    message: cut.doubtful ? 'Not quite it? Choose the subject.' : undefined,
-  };
+  const title = 'Your sticker';
+  if (cut.doubtful) return { title, message: 'Not quite it? Choose the subject.' };
+  // The model can be sure of a cup's foam alone, and a box mends that sooner than touch-ups do.
+  return repairCount > 0 ? { title } : { title, message: 'Missing a part? Choose the subject.' };
 }
 
 export function Preview(props: Props): ReactNode {
-  const { photo, cut, setback, saving, onRetry, onCancel } = props;
+  const { photo, cut, setback, repairCount, saving, onUndo, onRetry, onCancel } = props;
   const { title, message } = wordsFor(props);
   const unusable = setback !== null && photo === null;
   const retry = (
@@ -36,10 +39,24 @@ export function Preview(props: Props): ReactNode {
     <StepFrame
       title={title}
       hint={message}
-      corner={!unusable && retry}
+      corner={
+        <>
+          {repairCount > 0 && (
+            <IconButton icon="undo" label="Undo" disabled={saving} onPress={onUndo} />
+          )}
+          {!unusable && retry}
+        </>
+      }
       onCancel={onCancel}
       renderStage={(stage) => (
-        <PreviewStage stage={stage} photo={photo} cut={cut} working={!cut && !setback} />
+        // After Undo, the photo comes back and the earlier cut lifts out of it.
+        <PreviewStage
+          key={repairCount}
+          stage={stage}
+          photo={photo}
+          cut={cut}
+          working={!cut && !setback}
+        />
       )}
     >
       {unusable ? retry : <Choices {...props} />}

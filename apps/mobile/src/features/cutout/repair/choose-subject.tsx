@@ -5,25 +5,26 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { AppText } from '../../../shared/controls/app-text';
+import { announce } from '../../../shared/feedback/announce';
 import { showToast } from '../../../shared/feedback/feedback';
-import { useBackButton } from '../../../shared/navigation/use-back-button';
 import { SETBACKS } from '../setbacks';
 import { StepFrame } from '../step-frame';
 import { useJob } from '../use-job';
-import { boxOfDrag } from '../viewport.worklet';
+import { boxOfDrag, wholeView } from '../viewport.worklet';
 import { PhotoCanvas } from './photo-canvas';
 import type { RepairProps } from './repair-props';
 import { usePhotoTouches } from './use-photo-touches';
 
 /** In points. Anything smaller was a tap or a slip. */
 const LEAST_BOX_SIDE = 12;
+const LOOKING = 'Cutting it out…';
 
 export function ChooseSubject({ photo, onDone, onCancel }: RepairProps): ReactNode {
   const [looking, startLooking] = useJob(SETBACKS.failed.title);
-  useBackButton(onCancel);
 
   function lookWithin(box: Box): void {
     startLooking(async (isWanted) => {
+      announce(LOOKING);
       const found = await photo.extractWithin(box);
       if (!isWanted()) return;
       if (typeof found === 'string') showToast('Nothing stands out there. Try another box.');
@@ -40,9 +41,9 @@ export function ChooseSubject({ photo, onDone, onCancel }: RepairProps): ReactNo
         <BoxCanvas photo={photo} stage={stage} enabled={!looking} onBox={lookWithin} />
       )}
     >
-      <View aria-live="polite" style={styles.status}>
+      <View role="status" style={styles.status}>
         {looking && <ActivityIndicator aria-hidden color={colors.accent} />}
-        {looking && <AppText color="quiet">Cutting it out…</AppText>}
+        {looking && <AppText color="quiet">{LOOKING}</AppText>}
       </View>
     </StepFrame>
   );
@@ -62,7 +63,14 @@ function BoxCanvas({ photo, stage, enabled, onBox }: BoxCanvasProps): ReactNode 
     else showToast('Drag from one corner of the subject to the other.');
   }
 
-  const touches = usePhotoTouches(photo, stage, finishBox, enabled);
+  const touches = usePhotoTouches({
+    photo,
+    stage,
+    opening: wholeView(photo, stage),
+    drag: 'box',
+    enabled,
+    onTrail: finishBox,
+  });
   const { trail, viewport } = touches;
   const whole = { x: 0, y: 0, width: photo.width, height: photo.height };
   const box = useDerivedValue(() =>
@@ -92,7 +100,7 @@ function BoxCanvas({ photo, stage, enabled, onBox }: BoxCanvasProps): ReactNode 
 
 const styles = StyleSheet.create({
   status: {
-    height: touchTarget,
+    minHeight: touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -15,6 +15,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { showProblem } from '../../../shared/feedback/feedback';
 import { useServices } from '../../../shared/services';
 import { SETBACKS } from '../setbacks';
+import { windowOf } from '../viewport.worklet';
 import { useDisposal } from './use-disposal';
 import type { PhotoTouches } from './use-photo-touches';
 
@@ -63,7 +64,7 @@ function usePhotoImage({ path }: OpenPhoto): SkImage | null {
 
 /** The dimmed photo, to zoom and draw on. */
 export function PhotoCanvas({ photo, stage, label, touches, bright, children }: Props): ReactNode {
-  const { gesture, viewport } = touches;
+  const { gesture, viewport, onWheel } = touches;
   const image = usePhotoImage(photo);
   const transform = useDerivedValue(() => {
     const { x, y, scale } = viewport.get();
@@ -77,19 +78,22 @@ export function PhotoCanvas({ photo, stage, label, touches, bright, children }: 
         role="img"
         aria-label={label}
         collapsable={false}
+        {...{ onWheel }}
         style={StyleSheet.absoluteFill}
       >
         <Canvas style={stage}>
           {image && (
-            <Group transform={transform}>
-              <Group clip={{ x: 0, y: 0, width: photo.width, height: photo.height }}>
-                <ImageShader image={image} tx="clamp" ty="clamp" />
-                <Rect x={0} y={0} width={photo.width} height={photo.height}>
-                  <Dimmed />
-                </Rect>
-                {bright}
+            <Group clip={windowOf(stage)}>
+              <Group transform={transform}>
+                <Group clip={{ x: 0, y: 0, width: photo.width, height: photo.height }}>
+                  <ImageShader image={image} tx="clamp" ty="clamp" />
+                  <Rect x={0} y={0} width={photo.width} height={photo.height}>
+                    <Dimmed />
+                  </Rect>
+                  {bright}
+                </Group>
+                {children}
               </Group>
-              {children}
             </Group>
           )}
         </Canvas>

@@ -1,8 +1,9 @@
 import { FillType, Group, Path, Points, Skia, type SkPath } from '@shopify/react-native-skia';
 import { colors } from '@stickleaf/tokens';
-import type { Mask, OpenPhoto, Point, Ring, Size, TouchUp } from '@stickleaf/types';
+import type { Box, Mask, OpenPhoto, Point, Ring, Size, TouchUp } from '@stickleaf/types';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
+import { subjectView } from '../viewport.worklet';
 import { Dimmed, PhotoCanvas } from './photo-canvas';
 import { BRUSH_WIDTH, readTouch } from './read-touch';
 import { useDisposal } from './use-disposal';
@@ -11,6 +12,8 @@ import { usePhotoTouches } from './use-photo-touches';
 interface Props {
   photo: OpenPhoto;
   stage: Size;
+  /** The part of the photo to open on. */
+  focus: Box;
   mask: Mask;
   tool: TouchUp['tool'];
   enabled: boolean;
@@ -26,17 +29,27 @@ function pathOf(rings: Ring[]): SkPath {
 }
 
 /** The subject, bright and outlined on the dimmed photo, with the brush stroke under way. */
-export function TouchUpCanvas({ photo, stage, mask, tool, enabled, onTouch }: Props): ReactNode {
+export function TouchUpCanvas({
+  photo,
+  stage,
+  focus,
+  mask,
+  tool,
+  enabled,
+  onTouch,
+}: Props): ReactNode {
   const subject = useMemo(() => pathOf(mask.rings), [mask]);
   useDisposal(subject);
 
+  const [opening] = useState(() => subjectView(focus, photo, stage));
   const [finishedTrail, setFinishedTrail] = useState<Point[]>();
   function finishTrail(points: Point[], scale: number): void {
-    const touch = readTouch(tool, points, scale, photo, stage);
+    const touch = readTouch(tool, points, scale, opening.scale, photo);
     if (touch) onTouch(touch);
     setFinishedTrail(points);
   }
-  const touches = usePhotoTouches(photo, stage, finishTrail, enabled);
+  const drag = tool === 'tap' ? 'pan' : 'paint';
+  const touches = usePhotoTouches({ photo, stage, opening, drag, enabled, onTrail: finishTrail });
   const { trail, viewport, clearTrail } = touches;
   // A stroke stays until the mask that holds it is drawn, so that nothing flickers.
   useEffect(() => clearTrail(), [clearTrail, finishedTrail]);

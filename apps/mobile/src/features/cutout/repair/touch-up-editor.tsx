@@ -1,10 +1,9 @@
-import type { Mask, TouchUp } from '@stickleaf/types';
+import type { Cut, Mask, TouchUp } from '@stickleaf/types';
 import { useRef, useState, type ReactNode } from 'react';
 import { Button } from '../../../shared/controls/button';
 import { IconButton } from '../../../shared/controls/icon-button';
 import { showToast } from '../../../shared/feedback/feedback';
 import { playHaptic } from '../../../shared/feedback/haptics';
-import { useBackButton } from '../../../shared/navigation/use-back-button';
 import { confirmDiscard } from '../confirm-discard';
 import { StepFrame } from '../step-frame';
 import { ToolRow, ToolTile } from '../tool-tile';
@@ -13,7 +12,7 @@ import type { RepairProps } from './repair-props';
 import { TouchUpCanvas } from './touch-up-canvas';
 
 const TOOLS = [
-  { id: 'tap', icon: 'tap', label: 'Tap', hint: 'Tap a part to add or remove it.' },
+  { id: 'tap', icon: 'tap', label: 'Tap', hint: 'Tap to add or erase. Pinch to zoom.' },
   { id: 'add', icon: 'brush', label: 'Add', hint: 'Paint to add. Pinch to zoom.' },
   { id: 'erase', icon: 'eraser', label: 'Erase', hint: 'Paint to erase. Pinch to zoom.' },
 ] as const;
@@ -26,12 +25,12 @@ interface History {
 
 export function TouchUpEditor({
   photo,
-  firstMask,
+  firstCut,
   onDone,
   onCancel,
-}: RepairProps & { firstMask: Mask }): ReactNode {
+}: RepairProps & { firstCut: Cut }): ReactNode {
   const [tool, setTool] = useState<(typeof TOOLS)[number]>(TOOLS[0]);
-  const [history, setHistory] = useState<History>({ past: [], mask: firstMask, undone: [] });
+  const [history, setHistory] = useState<History>({ past: [], mask: firstCut.mask, undone: [] });
   // A quick second touch can arrive before the first has rendered.
   const latest = useRef(history);
   const [finishing, startFinishing] = useJob('The touch-ups weren’t applied');
@@ -65,7 +64,6 @@ export function TouchUpEditor({
     previous && record({ past: earlier, mask: previous, undone: [mask, ...undone] });
   const redo = (): void => next && record({ past: [mask, ...past], mask: next, undone: later });
   const cancel = (): void => void confirmDiscard(past.length > 0, onCancel);
-  useBackButton(cancel);
 
   return (
     <StepFrame
@@ -82,6 +80,7 @@ export function TouchUpEditor({
         <TouchUpCanvas
           photo={photo}
           stage={stage}
+          focus={firstCut.frame}
           mask={mask}
           tool={tool.id}
           enabled={!finishing}
