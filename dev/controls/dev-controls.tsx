@@ -1,24 +1,19 @@
 import { AppText } from '@stickleaf/mobile/src/shared/controls/app-text';
 import { Button } from '@stickleaf/mobile/src/shared/controls/button';
-import { showProblem } from '@stickleaf/mobile/src/shared/feedback/feedback';
 import { surfaces } from '@stickleaf/mobile/src/shared/layout/surfaces';
-import { useOneAtATime } from '@stickleaf/mobile/src/shared/use-one-at-a-time';
 import { leafCorners, space } from '@stickleaf/tokens';
-import type { Services } from '@stickleaf/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { addSampleMonth } from '../sample/add-sample-month';
 import { shake } from './hand-motion';
 import { TiltPad } from './tilt-pad';
 
+interface Props {
+  adding: boolean;
+  onAddSample(): void;
+}
+
 /** What a desk lacks: a phone to tilt and shake, and a month of pages to look back on. */
-export function DevControls({ services }: { services: Services }): ReactNode {
-  const [runAlone, adding] = useOneAtATime();
-  const addSample = (): Promise<void> =>
-    addSampleMonth(services).then(
-      () => location.reload(),
-      (error: unknown) => showProblem('The sample month is unfinished', String(error)),
-    );
+export function DevControls({ adding, onAddSample }: Props): ReactNode {
   return (
     <View role="complementary" aria-label="Dev controls" style={[surfaces.card, styles.card]}>
       <AppText variant="label" color="accent">
@@ -32,7 +27,7 @@ export function DevControls({ services }: { services: Services }): ReactNode {
       <Button
         label={adding ? 'Cutting stickers…' : 'Add a sample month'}
         disabled={adding}
-        onPress={() => void runAlone(addSample)}
+        onPress={onAddSample}
       />
     </View>
   );

@@ -4,16 +4,11 @@ import { samplePage } from './sample-page';
 import { sampleStickerId } from './sample-stickers';
 
 async function fillIfBlank(services: Services, day: DayKey, sample: SampleDay): Promise<void> {
-  const isBlank = async (): Promise<boolean> =>
-    (await services.store.readPages([day])).flat().length === 0;
-  if (!(await isBlank())) return;
+  if ((await services.store.readPages([day])).flat().length > 0) return;
 
   const stickerIds: string[] = [];
   for (const name of sample.drawings) stickerIds.push(await sampleStickerId(services, name));
-  // The app stays usable while stickers are cut out, so the page may have been started since.
-  if (await isBlank()) {
-    await services.store.savePage(day, samplePage(services, day, stickerIds, sample.note));
-  }
+  await services.store.savePage(day, samplePage(services, day, stickerIds, sample.note));
 }
 
 /** Writes to the store behind the open journal's back, so the window must reload afterwards. */

@@ -101,6 +101,27 @@ test('a full month keeps its newest sixty, and an empty one says so', async ({ d
   await expect(page).toHaveURL(`/day/${TODAY}`);
 });
 
+test('stickers that fall past the arrows take no touches from them', async ({ diary, page }) => {
+  await openPile(diary, 30);
+  await diary.press('Next month');
+  const coveredFrames = await diary
+    .button('Previous month')
+    .evaluate(async (arrow: HTMLElement) => {
+      const { x, y, width, height } = arrow.getBoundingClientRect();
+      const frames = { passed: 0, stolen: 0 };
+      arrow.click();
+      for (let frame = 0; frame < 90; frame++) {
+        await new Promise(requestAnimationFrame);
+        const stack = document.elementsFromPoint(x + width / 2, y + height / 2);
+        if (stack.some((element) => element.matches('[data-testid=pile-sticker]'))) frames.passed++;
+        if (!arrow.contains(stack[0]!)) frames.stolen++;
+      }
+      return frames;
+    });
+  expect(coveredFrames.passed).toBeGreaterThan(0);
+  expect(coveredFrames.stolen).toBe(0);
+});
+
 test('under Reduce Motion the pile lies still at the bottom', async ({ diary, page, faults }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openPile(diary, 5);
@@ -146,6 +167,8 @@ test('the sample month spares written and future pages, and makes each sticker o
     await diary.setTime(timeOn(today));
     await page.goto(`/month/${TODAY}`);
     await diary.press('Add a sample month');
+    // The window is about to reload, so no draft may be begun.
+    await expect(page.locator('main')).toHaveAttribute('inert');
     await expect(page.getByText(label)).toBeVisible({ timeout: 90_000 });
   }
   await expect(diary.button('Sticker from Friday 22 October')).toHaveCount(0);
