@@ -64,13 +64,11 @@ export function trace(
   }
 
   const rings: Ring[] = [];
-  const stride = step * 4;
   for (let y = 0; y < height; y += step) {
     const row = y * width;
     const end = (row + width) * 4;
     for (let byte = row * 4 + 3, inside = true; byte < end; inside = !inside) {
-      // Skips to the next pixel that is inside, then to the next that isn't, in turn.
-      while (byte < end && (rgba[byte] as number) > level !== inside) byte += stride;
+      byte = seek(rgba, byte, end, step * 4, Math.floor(level), inside);
       if (byte >= end && inside) break;
       let change = (byte >> 2) - row;
       while (at(change - 1, y) > level === inside) change--;
@@ -85,6 +83,21 @@ export function trace(
     .map((ring) => simplify(everyOther(ring), TOLERANCE, true))
     .filter((ring) => ring.length > 2)
     .map((ring) => ring.map(({ x, y }) => ({ x: frame.x + x * scaleX, y: frame.y + y * scaleY })));
+}
+
+/** The next alpha byte that is inside, or that isn't. Kept bare, since Hermes interprets it. */
+function seek(
+  rgba: Uint8Array,
+  start: number,
+  end: number,
+  stride: number,
+  level: number,
+  inside: boolean,
+): number {
+  let byte = start;
+  if (inside) while (byte < end && (rgba[byte] as number) <= level) byte += stride;
+  else while (byte < end && (rgba[byte] as number) > level) byte += stride;
+  return byte;
 }
 
 function everyOther(ring: Ring): Ring {
