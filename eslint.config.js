@@ -52,6 +52,7 @@ module.exports = defineConfig([
     // tsc makes these checks already, and much faster.
     rules: {
       'import/namespace': 'off',
+      'import/no-unresolved': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },

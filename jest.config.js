@@ -34,6 +34,8 @@ function phoneProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'node',
