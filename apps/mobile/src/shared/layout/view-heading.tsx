@@ -8,6 +8,7 @@ const ARROWS_WIDTH = 2 * touchTarget + space.md;
 const TODAY_BUTTON_OVERHANG = 68;
 /** "Wednesday", the longest title, fits beside the arrows at full size from this width up. */
 const FULL_SIZE_ROOM = 250;
+const LONG_LABEL = 12;
 
 interface Props {
   label: string;
@@ -20,10 +21,11 @@ export function ViewHeading({ label, title, variant }: Props): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const room = width - 2 * space.lg - ARROWS_WIDTH;
   const shrink = Math.min(1, room / FULL_SIZE_ROOM);
+  const tight = shrink < 0.9 && label.length > LONG_LABEL;
   return (
     <View style={styles.heading}>
       <View style={[styles.labelRow, fontScale > 1 && styles.besideLargeText]}>
-        <AppText variant="label" color="accent" fitted style={shrink < 0.9 && styles.tightLabel}>
+        <AppText variant="label" color="accent" fitted style={tight && styles.tightLabel}>
           {label}
         </AppText>
       </View>
