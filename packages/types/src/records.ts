@@ -7,6 +7,9 @@ export const MIN_SCALE = 0.2;
 export const MAX_SCALE = 4;
 export const MAX_NOTE_GRAPHEMES = 60;
 export const MAX_ITEMS_PER_PAGE = 500;
+/** The longest that a sticker's image and its thumbnail can be, in pixels. */
+export const STICKER_SIDE = 1024;
+export const THUMBNAIL_SIDE = 256;
 
 export interface Point {
   x: number;
@@ -82,7 +85,7 @@ export type Placement = ImagePlacement | TextPlacement;
 export interface Prefs {
   welcomeSeen: boolean;
   firstStickerTipDone: boolean;
-  /** `null` when the user chose None, or the device named no region we have. */
+  /** `null` shows no holidays. */
   regionCode: string | null;
   analyticsEnabled: boolean;
   lockEnabled: boolean;

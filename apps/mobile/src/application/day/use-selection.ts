@@ -1,8 +1,8 @@
 import type { DayKey } from '@stickleaf/types';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useJournalState } from '../../shared/journal/use-journal';
+import { watchAppState } from '../../shared/navigation/watch-app-state';
 
 /** The selected item's id. Turning the page, or leaving the view or the app, deselects. */
 export function useSelection(day: DayKey): [string | null, (id: string | null) => void] {
@@ -11,12 +11,7 @@ export function useSelection(day: DayKey): [string | null, (id: string | null) =
   const onPage = useJournalState(({ pages }) => pages[day]?.some((item) => item.id === id));
   if (id !== null && !(focused && onPage)) setId(null);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') setId(null);
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => watchAppState((status) => status === 'background' && setId(null)), []);
 
   return [id, setId];
 }

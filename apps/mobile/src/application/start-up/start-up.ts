@@ -16,6 +16,11 @@ export async function startUp(services: Services): Promise<AppServices | 'newerF
   if (!opened.prefs) await services.store.savePrefs(prefs).catch(() => undefined);
 
   const journal = createJournal(services, prefs);
+  const { today } = journal.state.getState();
+  // Storage takes turns, so today's page goes in the queue ahead of the counter's write.
+  const stopWatching = journal.watchDays([today]);
+  stopWatching();
+
   const analytics = onlyWhenAllowed(
     services.analytics,
     () => journal.state.getState().prefs.analyticsEnabled,
@@ -23,6 +28,6 @@ export async function startUp(services: Services): Promise<AppServices | 'newerF
   analytics.track('appOpened', 1);
 
   const holidays = createHolidayCalendar(services);
-  void holidays.load(prefs.regionCode, [journal.state.getState().today]);
+  void holidays.load(prefs.regionCode, [today]);
   return { ...services, analytics, journal, holidays };
 }

@@ -1,8 +1,9 @@
 import type { DayKey, EventName, Sticker, StickerDraft } from '@stickleaf/types';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { announce } from '../../shared/feedback/announce';
 import { playHaptic } from '../../shared/feedback/haptics';
 import { useServices } from '../../shared/services';
+import { useIsMounted } from '../../shared/use-is-mounted';
 
 interface Placing {
   saveDraft(draft: StickerDraft): Promise<boolean>;
@@ -13,11 +14,7 @@ interface Placing {
 export function usePlacing(day: DayKey, onPlaced: (placementId: string) => void): Placing {
   const { journal, analytics } = useServices();
   const taken = useRef(false);
-  const open = useRef(true);
-  useEffect(() => {
-    open.current = true;
-    return () => void (open.current = false);
-  }, []);
+  const isOpen = useIsMounted();
 
   async function land(event: EventName, save: () => Promise<string | null>): Promise<boolean> {
     if (taken.current) return false;
@@ -31,7 +28,7 @@ export function usePlacing(day: DayKey, onPlaced: (placementId: string) => void)
     playHaptic();
     announce('Sticker placed');
     // A save that outlives its flow must not close whatever the user has opened since.
-    if (open.current) onPlaced(placementId);
+    if (isOpen()) onPlaced(placementId);
     return true;
   }
 

@@ -1,7 +1,7 @@
 'worklet';
 
 import type { Box, Point, Size } from '@stickleaf/types';
-import { clamp, distance } from '../../shared/stickers/plane.worklet';
+import { clamp, distance, midpointOf } from '../../shared/stickers/plane.worklet';
 
 const MOST_ZOOM = 8;
 const MOST_OPENING_ZOOM = 4;
@@ -84,11 +84,7 @@ export interface Move {
 
 export function pinchOf(from: [Point, Point], to: [Point, Point]): Move {
   const spread = (pair: [Point, Point]): number => Math.max(1, distance(pair[0], pair[1]));
-  const middle = (pair: [Point, Point]): Point => ({
-    x: (pair[0].x + pair[1].x) / 2,
-    y: (pair[0].y + pair[1].y) / 2,
-  });
-  return { from: middle(from), to: middle(to), zoom: spread(to) / spread(from) };
+  return { from: midpointOf(from), to: midpointOf(to), zoom: spread(to) / spread(from) };
 }
 
 /** Zooms out no further than the whole photo, and keeps the photo over the stage's centre. */

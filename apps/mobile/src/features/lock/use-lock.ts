@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useReducer, useSyncExternalStore } from 'react';
-import { AppState, Platform, type AppStateStatus } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { useJournalState } from '../../shared/journal/use-journal';
 import { checkOwner } from '../../shared/lock/check-owner';
 import { openSystemFlows } from '../../shared/navigation/system-flows';
+import { watchAppState } from '../../shared/navigation/watch-app-state';
 import { useServices } from '../../shared/services';
 import { isLocked, nextLockState, type LockEvent } from './lock-rules';
 
@@ -12,11 +13,6 @@ interface Lock {
   /** Nothing of the journal may show: it is locked, or the app is not in front. */
   concealed: boolean;
   unlock(): Promise<void>;
-}
-
-function watchAppState(onChange: (status: AppStateStatus) => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
 }
 
 function leftNow(inSystemFlow: boolean): LockEvent {

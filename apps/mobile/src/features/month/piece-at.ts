@@ -11,7 +11,7 @@ function shows({ sticker, capsule, scale }: PilePiece, pose: BodyPose, point: Po
   return inPicture && nearestInShape(sticker.outline, pixel) === pixel;
 }
 
-/** The sticker that is seen at this point, even through the clear corner of one above it. */
+/** The topmost sticker whose outline holds this point. */
 export function pieceAt(
   pieces: readonly PilePiece[],
   poses: readonly BodyPose[],

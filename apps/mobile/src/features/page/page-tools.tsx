@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../shared/controls/app-text';
 import { Icon } from '../../shared/controls/icon';
 import { Tappable } from '../../shared/controls/tappable';
+import { FUTURE_DAY_NOTE } from '../../shared/journal/journal-notices';
 import { useToday } from '../../shared/journal/use-journal';
 import { surfaces } from '../../shared/layout/surfaces';
 import { useScreenEdges } from '../../shared/layout/use-screen-edges';
@@ -26,7 +27,7 @@ export function PageTools({ day, onAddSticker, onAddText }: Props): ReactNode {
       <View style={[styles.row, styles.notYet, { bottom }]}>
         <Icon name="future" size={18} color="quiet" />
         <AppText color="quiet" style={styles.shrinks}>
-          This page can’t be written yet
+          {FUTURE_DAY_NOTE}
         </AppText>
       </View>
     );

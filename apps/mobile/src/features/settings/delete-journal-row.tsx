@@ -5,6 +5,7 @@ import { askToConfirm, showToast, type Question } from '../../shared/feedback/fe
 import { playHaptic } from '../../shared/feedback/haptics';
 import { clearImageCaches } from '../../shared/image-caches';
 import { returnToDay } from '../../shared/navigation/return-to-day';
+import { discardPhotoCopies } from '../../shared/photos/photo-copies';
 import { lastQuery } from '../../shared/search/last-query';
 import { useServices } from '../../shared/services';
 import { useOneAtATime } from '../../shared/use-one-at-a-time';
@@ -20,7 +21,8 @@ const QUESTION: Question = {
 };
 
 export function DeleteJournalRow(): ReactNode {
-  const { journal, photoLibrary } = useServices();
+  const services = useServices();
+  const { journal } = services;
   const [askAlone] = useOneAtATime();
   const [deleteAlone, deleting] = useOneAtATime();
 
@@ -28,7 +30,7 @@ export function DeleteJournalRow(): ReactNode {
     if (!(await journal.deleteEverything())) return;
     lastQuery.setState('');
     // The journal is gone by now, so a cache that won't clear must not stop the rest.
-    await Promise.allSettled([photoLibrary.discardCopies(), clearImageCaches()]);
+    await Promise.allSettled([discardPhotoCopies(services), clearImageCaches()]);
     playHaptic('firm');
     showToast('Journal deleted');
     returnToDay(journal.state.getState().today);

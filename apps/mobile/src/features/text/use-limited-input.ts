@@ -9,10 +9,7 @@ type LimitedInput = Pick<
   ref: RefObject<TextInput | null>;
 };
 
-/**
- * Props that hold a text input to the limit. `maxLength` is no use: it counts UTF-16 units, and
- * cuts into a word that the keyboard is still composing.
- */
+/** Props that hold a text input to the limit. `maxLength` would split emoji and half-typed words. */
 export function useLimitedInput(text: string, onText: (text: string) => void): LimitedInput {
   const ref = useRef<TextInput>(null);
   const inComposition = useRef(false);

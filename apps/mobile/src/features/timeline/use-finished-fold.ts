@@ -25,13 +25,13 @@ export function useFinishedFold(
 
   function finishIfStillAt(offset: number): void {
     const { touch, drag } = held.current;
-    if (touch || drag || isCalendarDragged.get() || scrolled.get() !== offset) return;
+    if (touch || drag || isCalendarDragged.get() || Math.abs(scrolled.get() - offset) >= 1) return;
     const finished = finishedFold(offset, motion.current.folding, foldDistance);
     if (finished !== offset) list.current?.scrollToOffset({ offset: finished, animated });
   }
 
   function awaitPause(): void {
-    const offset = scrolled.get();
+    const { offset } = motion.current;
     clearTimeout(pause.current);
     // A stalled frame is no pause, so the next one gets its chance to scroll.
     pause.current = setTimeout(

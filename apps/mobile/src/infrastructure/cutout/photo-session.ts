@@ -1,17 +1,19 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type {
-  Box,
-  Cut,
-  Extraction,
-  LoadSubjectModel,
-  Mask,
-  ModelPass,
-  OpenPhoto,
-  PhotoScaler,
-  SubjectModel,
-  WorkingCopy,
+import {
+  STICKER_SIDE,
+  THUMBNAIL_SIDE,
+  type Box,
+  type Cut,
+  type Extraction,
+  type LoadSubjectModel,
+  type Mask,
+  type ModelPass,
+  type OpenPhoto,
+  type PhotoScaler,
+  type SubjectModel,
+  type WorkingCopy,
 } from '@stickleaf/types';
-import { drawSticker, STICKER_SIDE } from './drawing/draw-sticker';
+import { drawSticker } from './drawing/draw-sticker';
 import {
   agreementOf,
   hasClearBackground,
@@ -29,12 +31,11 @@ import { confidenceOf } from './shapes/model-tensors';
 import { roundedRectangle } from './shapes/rings';
 
 const LARGEST_COPY_SIDE = 2560;
-const THUMBNAIL_SIDE = 256;
 /** A subject that spans less of the photo than this is cut from a larger copy. */
 const SHARP_SPAN = 0.8;
 const DOUBTFUL_CONFIDENCE = 0.6;
-/** A second pass gains nothing on a subject this large that the model is this sure of. */
-const SETTLED = { span: 0.4, confidence: 0.75 };
+/** A second pass pays only for a doubtful subject, or one that spans less of the photo than this. */
+const SMALL_SPAN = 0.4;
 const SECOND_PASS_MARGIN = 0.25;
 /** A second pass may mend the subject on screen, but not swap it for another. */
 const LEAST_AGREEMENT = 0.65;
@@ -116,7 +117,7 @@ export async function openPhotoSession(
   /** The mask after a second, closer pass, or the same mask where that doesn't pay or goes wrong. */
   async function lookAgain(mask: Mask, bounds: Box): Promise<Mask> {
     const { pass } = mask;
-    if (!pass || (spanOf(bounds) > SETTLED.span && pass.confidence > SETTLED.confidence))
+    if (!pass || (spanOf(bounds) >= SMALL_SPAN && pass.confidence >= DOUBTFUL_CONFIDENCE))
       return mask;
     const model = await loadSubjectModel();
     if (model === 'unsupported') return mask;

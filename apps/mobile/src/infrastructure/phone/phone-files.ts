@@ -10,7 +10,7 @@ export function createPhoneFiles(place: 'document' | 'cache', name: string): Fil
   const root = new Directory(Paths[place], name);
   let excluded = false;
 
-  // The mark is on the folder, so it is set at each launch and whenever the folder is made anew.
+  // A new folder starts without the no-backup mark, and setting it again does no harm.
   function readyRoot(): Directory {
     excluded &&= root.exists;
     if (!excluded) {
@@ -54,7 +54,7 @@ export function createPhoneFiles(place: 'document' | 'cache', name: string): Fil
       // `Directory.list` would block this thread while it makes an object for each of thousands.
       return folder.exists ? readDirectoryAsync(folder.uri) : [];
     },
-    // It can be null on iOS, despite its type.
+    // iOS doesn't always know.
     freeBytes: async () => Paths.availableDiskSpace ?? null,
     uri: async (path) => ifThere(fileAt(path))?.uri ?? null,
   };

@@ -5,7 +5,7 @@ import { NativeModules } from 'react-native';
 import { onnxSubjectModel } from '../cutout/onnx-subject-model';
 
 export const loadPhoneSubjectModel: LoadSubjectModel = async () => {
-  // Where it isn't linked, as in Expo Go, the package throws on import, which Metro makes fatal.
+  // Expo Go lacks the native half. Importing the package there throws, and Metro makes that fatal.
   if (!NativeModules.Onnxruntime) return 'unsupported';
   const runtime = await import('onnxruntime-react-native');
   const { localUri, uri } = await Asset.fromModule(modelAsset).downloadAsync();

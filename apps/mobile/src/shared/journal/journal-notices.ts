@@ -45,6 +45,8 @@ export function tellPageFull(): void {
   );
 }
 
+export const FUTURE_DAY_NOTE = 'This page can’t be written yet';
+
 export function tellFutureDay(): void {
-  showToast('This page can’t be written yet');
+  showToast(FUTURE_DAY_NOTE);
 }

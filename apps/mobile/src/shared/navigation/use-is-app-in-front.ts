@@ -1,11 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-
-function subscribe(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+import { watchAppState } from './watch-app-state';
 
 export function useIsAppInFront(): boolean {
-  return useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
+  return useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
 }

@@ -14,6 +14,10 @@ export function difference(from: Point, to: Point): Point {
   return { x: to.x - from.x, y: to.y - from.y };
 }
 
+export function midpointOf([from, to]: readonly [Point, Point]): Point {
+  return { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
+}
+
 export function turnAndScale({ x, y }: Point, angle: number, scale: number): Point {
   const cos = Math.cos(angle) * scale;
   const sin = Math.sin(angle) * scale;

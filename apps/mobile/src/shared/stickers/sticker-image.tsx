@@ -13,11 +13,10 @@ interface Props {
   sticker: Sticker;
   /** The length of its long side, in points. */
   side: number;
-  shadow?: boolean;
 }
 
 /** A photo sticker as a plain view, for lists, cells and the pile. */
-export function StickerImage({ sticker, side, shadow = true }: Props): ReactNode {
+export function StickerImage({ sticker, side }: Props): ReactNode {
   const small = PixelRatio.getPixelSizeForLayoutSize(side) <= THUMBNAIL_REACH;
   const { thumbPath, imagePath } = sticker;
   const uri = useFileUri(small ? thumbPath : imagePath, small ? imagePath : thumbPath);
@@ -31,7 +30,7 @@ export function StickerImage({ sticker, side, shadow = true }: Props): ReactNode
   const image = { source: uri, recyclingKey: uri, cachePolicy: 'memory' } as const;
   return (
     <View aria-hidden style={[styles.inert, size]}>
-      {shadow && <Image {...image} tintColor={colors.text} style={styles.shadow} />}
+      <Image {...image} tintColor={colors.text} style={styles.shadow} />
       <Image {...image} onError={() => setBrokenUri(uri)} style={StyleSheet.absoluteFill} />
     </View>
   );

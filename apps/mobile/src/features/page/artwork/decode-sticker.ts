@@ -1,7 +1,6 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
-import type { FileStore, Sticker } from '@stickleaf/types';
+import { THUMBNAIL_SIDE, type FileStore, type Sticker } from '@stickleaf/types';
 import { centredRect, drawImageInto, intoPixels, rasterise } from '../../../shared/stickers/raster';
-import { THUMBNAIL_SIDE } from './image-budget';
 
 let lastTurn: Promise<unknown> = Promise.resolve();
 

@@ -1,7 +1,6 @@
+import { STICKER_SIDE, THUMBNAIL_SIDE } from '@stickleaf/types';
 import type { Page } from '../../../shared/journal/journal';
 
-export const THUMBNAIL_SIDE = 256;
-const FULL_SIDE = 1024;
 const MOST_FULL_IMAGES = 12;
 /** Each of the three pages in memory may spend this on thumbnails; full images take 50 MB more. */
 const THUMBNAIL_BYTES_PER_PAGE = 12e6;
@@ -27,7 +26,7 @@ export function planImageSides(page: Page, pixelsAtScaleOne: number): Map<string
   for (const { stickerId, scale } of largestFirst) {
     if (sides.has(stickerId)) continue;
     const shown = scale * pixelsAtScaleOne;
-    const sharpSide = shown > FULL_SIDE / 2 ? FULL_SIDE : FULL_SIDE / 2;
+    const sharpSide = shown > STICKER_SIDE / 2 ? STICKER_SIDE : STICKER_SIDE / 2;
     sides.set(
       stickerId,
       sides.size < MOST_FULL_IMAGES && shown > smallSide ? sharpSide : smallSide,

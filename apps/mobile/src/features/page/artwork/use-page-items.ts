@@ -1,4 +1,4 @@
-import { errorNameOf, type DayKey, type Placement } from '@stickleaf/types';
+import { errorNameOf, THUMBNAIL_SIDE, type DayKey, type Placement } from '@stickleaf/types';
 import { useEffect, useState } from 'react';
 import type { Page } from '../../../shared/journal/journal';
 import { makeNoteArtwork } from '../../../shared/notes/note-artwork';
@@ -6,7 +6,7 @@ import { loadTypefaces } from '../../../shared/notes/note-typefaces';
 import { useServices, type AppServices } from '../../../shared/services';
 import type { Artwork } from '../../../shared/stickers/artwork';
 import { createArtworkCache, type Lease } from './artwork-cache';
-import { planImageSides, THUMBNAIL_SIDE } from './image-budget';
+import { planImageSides } from './image-budget';
 import { loadPhotoArtwork } from './photo-artwork';
 import { placeholderArtwork } from './placeholder-artwork';
 

@@ -25,7 +25,7 @@ export function itemAt(
   return items.findLast((item) => isHit(item, point, stage));
 }
 
-/** The selected item wins a drag, even from beneath another, and takes the paper in its frame. */
+/** Like `itemAt`, but the selected item counts as topmost, and owns the paper in its frame. */
 export function itemToDrag(
   items: readonly PosedShape[],
   selected: PosedShape | undefined,

@@ -5,6 +5,7 @@ import {
   clamp,
   difference,
   distance,
+  midpointOf,
   nearestInShape,
   turnAndScale,
 } from '../../../shared/stickers/plane.worklet';
@@ -28,10 +29,6 @@ export function scaledAndTurned(pose: Pose, factor: number, angle: number, stage
 
 function directionOf([from, to]: Span): number {
   return Math.atan2(to.y - from.y, to.x - from.x);
-}
-
-export function midpointOf([from, to]: Span): Point {
-  return { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
 }
 
 /** Scales and turns an item where it lies, as much as the span has grown and turned. */

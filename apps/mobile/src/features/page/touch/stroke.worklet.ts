@@ -1,12 +1,12 @@
 'worklet';
 
 import type { Pose } from '@stickleaf/types';
-import { difference, distance } from '../../../shared/stickers/plane.worklet';
+import { difference, distance, midpointOf } from '../../../shared/stickers/plane.worklet';
 import { handlePoint, isInFrame } from './frame.worklet';
 import { itemAt, itemToDrag } from './hit-test.worklet';
 import { DECISIVE_TRAVEL, intentOf, travelOf } from './intent.worklet';
 import { TRAIL_MS } from './page-turn.worklet';
-import { followHandle, followPinch, midpointOf, movedBy, stretchedLike } from './poses.worklet';
+import { followHandle, followPinch, movedBy, stretchedLike } from './poses.worklet';
 import type { PosedShape, Stage } from './stage';
 import type { Finger, Stroke, Surface } from './stroke';
 

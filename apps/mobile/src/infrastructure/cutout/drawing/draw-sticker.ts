@@ -1,5 +1,5 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
-import type { Mask, Outline, Ring, Size } from '@stickleaf/types';
+import { STICKER_SIDE, type Mask, type Outline, type Ring, type Size } from '@stickleaf/types';
 import { boundsOf, longSide, padded, wholeOf, withLongSide } from '../shapes/boxes';
 import { areaOf, toOutline, withoutRings } from '../shapes/rings';
 import { trace, type Raster } from '../shapes/trace';
@@ -7,7 +7,6 @@ import type { Painter } from './painter';
 import { rgbaOf, sizeOf, traceDrawing } from './pixels';
 import { ClipOp } from './skia-api';
 
-export const STICKER_SIDE = 1024;
 /** A subject with fewer pixels is enlarged, so that its outline at least is crisp. */
 const LEAST_STICKER_SIDE = 512;
 const OUTLINE_SHARE = 0.03;
