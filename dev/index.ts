@@ -2,6 +2,7 @@ import 'expo';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitWasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';
+import { makeInputPhoneLike } from './phone-like-input';
 
 async function start(): Promise<void> {
   // Skia binds to CanvasKit when it is first imported, so the app is imported only afterwards.
@@ -9,8 +10,7 @@ async function start(): Promise<void> {
   await import('./register');
 }
 
-// A phone has no right button, so the app's gestures would take one for a finger.
-addEventListener('pointerdown', (event) => event.button !== 0 && event.stopPropagation(), true);
+makeInputPhoneLike();
 
 // Metro sends the isolation headers on every path but this one. An unknown path opens today.
 if (location.pathname === '/') location.replace('/today');

@@ -23,6 +23,10 @@
         user-select: none;
         touch-action: pan-x pan-y;
       }
+      /* The tray's clipping box would scroll to reveal a button that is still sliding in. */
+      [role='dialog'] [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>

@@ -214,7 +214,7 @@ test('12. a downward swipe closes the tray', async ({ diary, page, fingers }) =>
   await diary.press('Add sticker');
   await diary.button('Library').click({ trial: true });
   const heading = await centreOf(page.getByRole('heading', { name: 'Stickers' }));
-  await fingers.drag(heading, offset(heading, 0, 380), 10);
+  await fingers.drag(heading, offset(heading, 0, 200), 10);
   await expect(diary.button('Library')).toBeHidden();
   await expect(diary.button('Add sticker')).toBeVisible();
 });

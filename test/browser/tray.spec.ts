@@ -11,9 +11,9 @@ const trayOf = (page) => page.getByRole('dialog', { name: 'Stickers' });
 
 async function openTray(diary) {
   await diary.press('Add sticker');
-  // Hovering waits for the tray to come to rest.
+  // Hovering waits for the tray to come to rest. On a tile it would also scroll the grid.
   await expect(diary.button('Camera')).toBeInViewport();
-  await diary.button('Camera').hover();
+  await diary.page.getByRole('heading', { name: 'Stickers' }).hover();
 }
 
 /** Opens the tray on a sheet with one sticker a day. The newest is on the page of each given day. */

@@ -39,6 +39,7 @@ export function PageTools({ day, onAddSticker, onAddText }: Props): ReactNode {
         <UndoButtons day={day} />
         <Tappable
           aria-label="Add text"
+          changesScreen
           onPress={onAddText}
           style={[surfaces.floating, styles.round, styles.addText]}
         >
@@ -48,6 +49,7 @@ export function PageTools({ day, onAddSticker, onAddText }: Props): ReactNode {
         </Tappable>
         <Tappable
           aria-label="Add sticker"
+          changesScreen
           onPress={onAddSticker}
           style={[styles.round, styles.add]}
         >

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../shared/controls/app-text';
 import { Icon, type IconName } from '../../shared/controls/icon';
+import { DOUBLE_TAP_MS } from '../../shared/controls/tap-shield';
 import { Tappable } from '../../shared/controls/tappable';
 import { useJournalState } from '../../shared/journal/use-journal';
 import { Appear } from '../../shared/layout/appear';
@@ -11,7 +12,6 @@ import { surfaces } from '../../shared/layout/surfaces';
 import { useServices } from '../../shared/services';
 import { ITEM_COMMANDS } from './item-commands';
 import { SELECTION_BAR_HEIGHT } from './page-layout';
-import { DOUBLE_TAP_MS } from './use-double-tap';
 
 interface ActionProps {
   icon: IconName;

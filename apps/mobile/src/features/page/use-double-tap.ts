@@ -1,6 +1,5 @@
 import { useRef } from 'react';
-
-export const DOUBLE_TAP_MS = 350;
+import { DOUBLE_TAP_MS } from '../../shared/controls/tap-shield';
 
 /** Gives a function that notes each tap, and says whether it repeats the one just before. */
 export function useDoubleTap(): (id: string | null) => boolean {

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { Overlay } from '../../shared/layout/overlay';
 import { TrayGrid, type TrayGridProps } from './tray-grid';
 import { TrayHeader } from './tray-header';
+import { useEasyClosing } from './use-easy-closing';
 
 const SNAP_POINTS = ['61%'];
 
@@ -36,6 +37,7 @@ export function StickerTray({ onClose, ...grid }: Props): ReactNode {
         snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}
         enablePanDownToClose
+        gestureEventsHandlersHook={useEasyClosing}
         animatedIndex={index}
         animationConfigs={timing}
         onClose={onClose}

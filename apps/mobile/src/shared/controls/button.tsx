@@ -21,7 +21,11 @@ interface Props extends Omit<TappableProps, 'children'> {
 
 export function Button({ label, tone = 'accent', pill, style, ...rest }: Props): ReactNode {
   return (
-    <Tappable {...rest} style={[styles.button, styles[tone], pill && styles.pill, style]}>
+    <Tappable
+      changesScreen
+      {...rest}
+      style={[styles.button, styles[tone], pill && styles.pill, style]}
+    >
       <AppText variant={tone === 'quiet' ? 'body' : 'strong'} color={LABEL_COLORS[tone]} centered>
         {label}
       </AppText>

@@ -2,15 +2,19 @@ import type { KeyboardEvent, ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { shieldSpotOf } from './tap-shield';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** Delete or Backspace, while it has the keyboard's focus. */
   onDeleteKey?(): void;
+  /** Its press can put something else under the finger. */
+  changesScreen?: boolean;
 }
 
 /** The base of everything that can be tapped: it shows a press, and fades when disabled. */
@@ -18,8 +22,15 @@ export function Tappable({
   role = 'button',
   style,
   onDeleteKey,
+  changesScreen,
+  onPress,
   ...rest
 }: TappableProps): ReactNode {
+  function press(event: GestureResponderEvent): void {
+    if (changesScreen) shieldSpotOf(event);
+    onPress?.(event);
+  }
+
   function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
     if (event.key === 'Delete' || event.key === 'Backspace') onDeleteKey?.();
     // By itself, a browser lets Space press only buttons.
@@ -34,6 +45,7 @@ export function Tappable({
       role={role}
       {...rest}
       {...{ onKeyDown }}
+      onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
     />
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { TapShield } from '../controls/tap-shield';
 import { Covered } from '../layout/covered';
 import { DialogCard } from './dialog-card';
 import { feedbackState } from './feedback';
@@ -13,6 +14,7 @@ export function FeedbackHost({ children }: { children: ReactNode }): ReactNode {
       <Covered when={dialog !== undefined}>{children}</Covered>
       {dialog && <DialogCard key={dialog.title} dialog={dialog} />}
       <Toast />
+      <TapShield />
     </>
   );
 }

@@ -63,7 +63,7 @@ function createGesture(options: Options, stroke: SharedValue<Stroke | null>): Ma
       held.set(null);
       scheduleOnRN(onDrop, item.id, pose);
     } else if (last.intent !== 'tap') {
-      release(ending === 'lifted' ? turnDirection(last, Date.now(), stage.width) : 0);
+      release(ending === 'lifted' ? turnDirection(last, performance.now(), stage.width) : 0);
     } else if (spot && ending === 'lifted') {
       scheduleOnRN(onTap, itemAt(readSurface().items, spot, stage)?.id ?? null);
     }
@@ -80,13 +80,13 @@ function createGesture(options: Options, stroke: SharedValue<Stroke | null>): Ma
         for (const finger of changedTouches) {
           const current = stroke.get();
           if (current) show(addFinger(current, finger, readSurface()));
-          else show(beginStroke(finger, readSurface(), Date.now()));
+          else show(beginStroke(finger, readSurface(), performance.now()));
         }
       })
       .onTouchesMove(({ changedTouches }, manager) => {
         const current = stroke.get();
         if (!current) return;
-        const next = moveFingers(current, changedTouches, readSurface(), Date.now());
+        const next = moveFingers(current, changedTouches, readSurface(), performance.now());
         show(next);
         // A tap never activates the gesture, so that the date under it can still be pressed.
         if (next.intent !== 'tap') manager.activate();
