@@ -17,8 +17,8 @@ export async function startUp(services: Services): Promise<AppServices | 'newerF
 
   const journal = createJournal(services, prefs);
   const { today } = journal.state.getState();
-  // Storage takes turns, so today's page goes in the queue ahead of the counter's write.
-  const stopWatching = journal.watchDays([today]);
+  // Storage takes turns, so today's page is queued ahead of the counter's write, unless it is locked.
+  const stopWatching = journal.watchDays(prefs.lockEnabled ? [] : [today]);
   stopWatching();
 
   const analytics = onlyWhenAllowed(
