@@ -19,7 +19,12 @@ test('Week marks holidays and today, fits the longest note, and steps by weeks',
   ]);
   await expect(cells.last()).toBeInViewport({ ratio: 1 });
 
-  const note = await page.getByRole('img', { name: LONGEST_NOTE }).locator('img').boundingBox();
+  // expo-image keeps the previous picture until a redrawn one has loaded.
+  const note = await page
+    .getByRole('img', { name: LONGEST_NOTE })
+    .locator('img')
+    .last()
+    .boundingBox();
   const cell = await cells.nth(2).boundingBox();
   expect(note.width).toBeLessThanOrEqual(cell.width);
   expect(note.y + note.height).toBeLessThanOrEqual(cell.y + cell.height);
