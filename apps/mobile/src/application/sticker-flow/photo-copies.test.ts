@@ -1,6 +1,6 @@
 import { feedbackState } from '../../shared/feedback/feedback';
 import { openSystemFlows } from '../../shared/navigation/system-flows';
-import { discardPhotoCopies, holdPhotoCopies } from '../../shared/photos/photo-copies';
+import { discardPhotoCopies, holdPhotoCopies } from '../../shared/photo-copies';
 import { pickPhoto } from './pick-photo';
 
 function setUp() {

@@ -1,7 +1,7 @@
 import type { PickedPhoto, Services } from '@stickleaf/types';
 import { showProblem } from '../../shared/feedback/feedback';
 import { inSystemFlow } from '../../shared/navigation/system-flows';
-import { holdPhotoCopies } from '../../shared/photos/photo-copies';
+import { holdPhotoCopies } from '../../shared/photo-copies';
 
 export function explainFailedPick(): null {
   showProblem(

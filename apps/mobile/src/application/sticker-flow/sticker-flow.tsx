@@ -7,7 +7,7 @@ import { StickerTray } from '../../features/tray/sticker-tray';
 import { Covered } from '../../shared/layout/covered';
 import { useServices } from '../../shared/services';
 import { useOneAtATime } from '../../shared/use-one-at-a-time';
-import { holdPhotoCopies } from '../../shared/photos/photo-copies';
+import { holdPhotoCopies } from '../../shared/photo-copies';
 import { pickPhoto } from './pick-photo';
 import { usePlacing } from './use-placing';
 

@@ -1,7 +1,7 @@
 import type { PickedPhoto } from '@stickleaf/types';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../shared/services';
-import { discardPhotoCopies } from '../../shared/photos/photo-copies';
+import { discardPhotoCopies } from '../../shared/photo-copies';
 import { explainFailedPick } from './pick-photo';
 
 /** At launch, clears what the last run left behind, and resumes a pick that Android interrupted. */

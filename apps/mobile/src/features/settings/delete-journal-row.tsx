@@ -5,7 +5,7 @@ import { askToConfirm, showToast, type Question } from '../../shared/feedback/fe
 import { playHaptic } from '../../shared/feedback/haptics';
 import { clearImageCaches } from '../../shared/image-caches';
 import { returnToDay } from '../../shared/navigation/return-to-day';
-import { discardPhotoCopies } from '../../shared/photos/photo-copies';
+import { discardPhotoCopies } from '../../shared/photo-copies';
 import { lastQuery } from '../../shared/search/last-query';
 import { useServices } from '../../shared/services';
 import { useOneAtATime } from '../../shared/use-one-at-a-time';
