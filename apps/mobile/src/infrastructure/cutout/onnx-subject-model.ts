@@ -1,4 +1,5 @@
 import type { SubjectModel } from '@stickleaf/types';
+import { createTurns } from '../create-turns';
 import { MODEL_SIDE } from './shapes/model-tensors';
 
 const INPUT_NAME = 'input.1';
@@ -18,13 +19,12 @@ export function onnxSubjectModel<Tensor>(
   session: OnnxSession<NoInfer<Tensor>>,
 ): SubjectModel {
   // A cancelled photo's run may still be under way, and a session takes one at a time.
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
   return {
     async run(input) {
       const tensor = new runtime.Tensor('float32', input, [1, 3, MODEL_SIDE, MODEL_SIDE]);
-      const outputs = queue.then(() => session.run({ [INPUT_NAME]: tensor }, [OUTPUT_NAME]));
-      queue = Promise.allSettled([outputs]).then(() => undefined);
-      return (await outputs)[OUTPUT_NAME]?.data as Float32Array;
+      const outputs = await inTurn(() => session.run({ [INPUT_NAME]: tensor }, [OUTPUT_NAME]));
+      return outputs[OUTPUT_NAME]?.data as Float32Array;
     },
   };
 }

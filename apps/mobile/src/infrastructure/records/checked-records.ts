@@ -1,9 +1,10 @@
 import type { FileStore, KeyValueStore } from '@stickleaf/types';
+import type { InTurn } from '../create-turns';
 import { SET_ASIDE_FOLDER } from './journal-layout';
 import { createMirrorCheck, type CheckMirror } from './mirror-checks';
 import { createMirroredKeys, type MirroredKeys } from './mirrored-keys';
 import type { Codec } from './record-codec';
-import { leaveForLater, type InTurn } from './turns';
+import { leaveForLater } from './turns';
 
 /** A codec whose salvage may look beyond the damaged copies. */
 interface RecordKind<T> extends Omit<Codec<T>, 'salvage'> {

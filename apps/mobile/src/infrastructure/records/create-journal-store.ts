@@ -5,6 +5,7 @@ import {
   type JournalStore,
   type OpenedJournal,
 } from '@stickleaf/types';
+import { createTurns, type InTurn } from '../create-turns';
 import { createCheckedRecords } from './checked-records';
 import { createDeleteAll } from './delete-all';
 import { createFreeSpace } from './free-space';
@@ -14,7 +15,7 @@ import { daysShowing, listDays, onlyRemoves, pageChange, readPages } from './pag
 import { countersRecord, holidaysRecord, prefsRecord } from './record-schemas';
 import { createSheetRecords } from './sheet-records';
 import { createStickerChanges } from './sticker-changes';
-import { createTurns, inManyTurns, leaveForLater, type InTurn } from './turns';
+import { inManyTurns, leaveForLater } from './turns';
 
 function throwUnfinished(cause?: unknown): never {
   throw new UnfinishedChangeError('The change stands, but a write failed', { cause });

@@ -1,3 +1,4 @@
+import type { InTurn } from '../create-turns';
 import type { CheckedRecords } from './checked-records';
 import { COUNTERS_KEY, FORMAT, FORMAT_KEY, monthOfStickerKey, SHEET_KEY } from './journal-layout';
 import type { Codec } from './record-codec';
@@ -10,7 +11,7 @@ import {
   type Change,
 } from './record-schemas';
 import type { SheetRecords } from './sheet-records';
-import { inManyTurns, type InTurn } from './turns';
+import { inManyTurns } from './turns';
 
 /** `wiped`: the mirror knows the format and the record store doesn't, so the store was emptied. */
 type FormatFinding = 'current' | 'newer' | 'wiped' | 'unmarked';

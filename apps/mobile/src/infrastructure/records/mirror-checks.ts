@@ -1,8 +1,9 @@
 import type { FileStore } from '@stickleaf/types';
+import { createTurns, type InTurn } from '../create-turns';
 import { mirrorPath } from './journal-layout';
 import type { MirroredKeys } from './mirrored-keys';
 import type { Codec } from './record-codec';
-import { createTurns, leaveForLater, type InTurn } from './turns';
+import { leaveForLater } from './turns';
 
 type Decoder = Pick<Codec<unknown>, 'decode'>;
 

@@ -6,13 +6,14 @@ import type {
   StickerDraft,
   Timestamp,
 } from '@stickleaf/types';
+import type { InTurn } from '../create-turns';
 import type { CheckedRecords } from './checked-records';
 import type { FreeSpace } from './free-space';
 import { DISCARDS_KEY, imagePathsOf } from './journal-layout';
 import { listDays, pageChange, readPages } from './page-records';
 import { discardsRecord, type Change } from './record-schemas';
 import type { SheetRecords } from './sheet-records';
-import { inManyTurns, type InTurn } from './turns';
+import { inManyTurns } from './turns';
 
 /**
  * Adding and deleting a sticker, which span files and many keys. While a sticker is half made or

@@ -1,20 +1,10 @@
-/** Runs a task once all those handed in before it have ended. */
-export type InTurn = <T>(task: () => Promise<T>) => Promise<T>;
+import type { InTurn } from '../create-turns';
 
 /** Few enough records that neither the screen nor a save waits long for one turn. */
 const RECORDS_PER_TURN = 40;
 
 /** For a `catch` on tidying that the journal reads correctly without, and that is tried again. */
 export const leaveForLater = (): void => undefined;
-
-export function createTurns(): InTurn {
-  let last: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = last.then(task);
-    last = result.catch(() => undefined);
-    return result;
-  };
-}
 
 /** Works through a long list a turn at a time, so that other tasks can come between. */
 export async function inManyTurns<T, Result>(
