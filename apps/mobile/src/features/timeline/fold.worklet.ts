@@ -1,11 +1,13 @@
 'worklet';
 
+import { clamp } from '../../shared/stickers/plane.worklet';
+
 /** How long a flick is taken to carry on after the finger lifts. */
 const FLICK_SECONDS = 0.15;
 
 /** From 0, open, to 1, folded. The calendar loses one point of height for each point scrolled. */
 export function foldProgress(scrolled: number, foldDistance: number): number {
-  return Math.min(1, Math.max(0, scrolled / foldDistance));
+  return clamp(scrolled / foldDistance, 0, 1);
 }
 
 /** Where the list comes to rest after a drag on the calendar: never with it half folded. */

@@ -1,5 +1,6 @@
 import { space } from '@stickleaf/tokens';
 import { calendarHeight, LEAST_CARD_WIDTH } from '../../shared/calendar/calendar-metrics';
+import { clamp } from '../../shared/stickers/plane.worklet';
 
 export const CARD_GAP = space.md;
 export const CALENDAR_PADDING = 6;
@@ -14,5 +15,5 @@ export const FOLDED_EDGE = calendarCardHeight(1) + CARD_GAP;
 
 /** The margin beside the cards gives way on a narrow screen, so that dates stay easy to tap. */
 export function gutterFor(screenWidth: number): number {
-  return Math.max(0, Math.min(space.lg, (screenWidth - LEAST_CARD_WIDTH) / 2));
+  return clamp((screenWidth - LEAST_CARD_WIDTH) / 2, 0, space.lg);
 }
