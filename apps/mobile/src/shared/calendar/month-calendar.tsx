@@ -13,7 +13,7 @@ const WEEKDAY_LETTERS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
 interface Props {
   weeks: readonly Week<CalendarDay>[];
-  openDay?: DayKey;
+  openDay: DayKey;
   onPick(day: DayKey): void;
   /** Slides the weeks under the weekday letters, in a parent too short for them all. */
   slide?: ComponentProps<typeof Animated.View>['style'];

@@ -9,7 +9,7 @@ const DAYS_OF = { week: daysOfWeek, month: daysOfMonth };
 /** Each day of the week or month round a date, kept up to date with the journal. */
 export function useCalendarDays(span: keyof typeof DAYS_OF, date: DayKey): CalendarDay[] {
   // Moving within the span keeps the same list, so nothing is read again.
-  const [first = date] = DAYS_OF[span](date);
+  const [first = date] = useMemo(() => DAYS_OF[span](date), [span, date]);
   const days = useMemo(() => DAYS_OF[span](first), [span, first]);
   const pages = usePages(days);
   const holidays = useHolidays(days);
